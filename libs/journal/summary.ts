@@ -1,0 +1,48 @@
+import { styleLibrary, type Style } from '@/libs/catalogue/styles';
+import { yeastLibrary, type Yeast } from '@/libs/catalogue/yeasts';
+import { figuresOf, type Figures } from '@/libs/fermentation/figures';
+import { flagsOf, type Flag } from '@/libs/fermentation/flags';
+import { isActive, type Batch } from '@/libs/records/batch';
+import type { BatchLog } from '@/libs/records/batch-log';
+
+/** All that the screens work out from a batch's records. */
+export interface BatchSummary {
+  style: Style | undefined;
+  yeast: Yeast | undefined;
+  figures: Figures;
+  flags: Flag[];
+  /** The flag that marks the batch's row in a list. */
+  warning: Flag | undefined;
+  bestScore: number | null;
+}
+
+const summaries = new WeakMap<BatchLog, BatchSummary>();
+
+/** Logs are immutable, so each is summarised once however many screens show it. */
+export function summarise(log: BatchLog): BatchSummary {
+  const known = summaries.get(log);
+  if (known) return known;
+
+  const { batch, readings, tastings } = log;
+  const style = styleLibrary().find(batch.styleId);
+  const yeast = yeastLibrary().find(batch.yeastId);
+  const figures = figuresOf(batch, readings);
+  const flags = flagsOf({ batch, figures, style, yeast });
+  const summary = {
+    style,
+    yeast,
+    figures,
+    flags,
+    warning: isActive(batch) ? flags.find(({ calm }) => !calm) : undefined,
+    bestScore: tastings.length > 0 ? Math.max(...tastings.map(({ score }) => score)) : null,
+  };
+  summaries.set(log, summary);
+  return summary;
+}
+
+/** The SRM range that fills a batch's glass: its own colour, or else its style's. */
+export function colourOf({ srm, styleId }: Batch): readonly [number, number] | undefined {
+  if (srm !== null) return [srm * 0.75, srm * 1.25];
+  const style = styleLibrary().find(styleId);
+  return style && [style.srmMin, style.srmMax];
+}
