@@ -13,7 +13,8 @@ interface ForecastText {
 const NO_FORECAST: Record<NoForecast, ForecastText> = {
   'too-early': {
     title: 'Too early to forecast',
-    sentence: 'A forecast needs three readings, some hours apart, that show a clear fall.',
+    sentence:
+      'A forecast needs three falling readings, hours apart, with fermentation well under way.',
   },
   stalled: {
     title: 'No forecast',

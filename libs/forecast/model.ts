@@ -1,102 +1,74 @@
+// The constants here and in prior.ts were fitted to real logs. See docs/forecast.md.
 import { GRAVITY } from '@/libs/units/limits';
 
-import { belief, type Prior } from './prior';
-import type { Point } from './trend';
+import type { Prior } from './prior';
+import { plausibility } from './statistics';
+import { SCATTER, type Trend } from './trend';
 
-/** The course of a fermentation: a quick main fall, and a slow tail of harder sugars. */
-interface Shape {
-  /** Days from the start to half of the main fall. */
-  midpoint: number;
-  steepness: number;
-  tailShare: number;
+export interface Span {
+  low: number;
+  mid: number;
+  high: number;
 }
 
-/** One way that the fermentation may end. */
-export interface Outcome {
-  fg: number;
-  /** The share of the whole fall that is still to come on a day. */
-  left: (day: number) => number;
+/** How sharply a pace is marked down for having been taken over a long gap. */
+const SLOWING = 1.5;
+/** Even a level beer creeps down by about this share of its fall. */
+const CREEP = 0.015;
+/** How far the real fall strays from the expected one, as a natural logarithm. */
+const SPREAD = 0.65;
+/** No prior can ask for much more than the pace kept up for twice as long again, and a tail. */
+const REACH = { times: 2, tail: 0.1 };
+/** The share of outcomes left out at each end of the range. */
+const LEFT_OUT = 0.05;
+const UNREADABLE = 0.0005;
+const STEPS = 400;
+/** An early finish comes in this share of the time, and a late one drags on for these days. */
+const FINISH = { early: 0.25, lateDays: 3 };
+
+/** How much further gravity will fall: each amount is weighed by the pace and by the prior. */
+export function fallToCome(trend: Trend, prior: Prior): Span {
+  const { now, pace, elapsed, fall } = trend;
+  const room = now.sg - GRAVITY.min;
+  if (room < UNREADABLE) return { low: 0, mid: 0, high: 0 };
+
+  const expected = fallAtPace(trend);
+  const reach = REACH.times * pace * elapsed + REACH.tail * fall;
+  // The steps are squared so that they lie closest where the amounts are small.
+  const amountAt = (step: number): number => room * ((step + 0.5) / STEPS) ** 2;
+  let total = 0;
+  const totals = Array.from({ length: STEPS }, (_, step) => {
+    const amount = amountAt(step);
+    const byPace = plausibility(Math.log(amount / expected) / SPREAD) / (step + 0.5);
+    total += byPace * Math.exp(-((amount / reach) ** 2)) * prior.belief(now.sg - amount);
+    return total;
+  });
+  const quantile = (share: number): number => {
+    const amount = amountAt(totals.findIndex((sum) => sum >= share * total));
+    return amount < UNREADABLE ? 0 : amount;
+  };
+  return { low: quantile(LEFT_OUT), mid: quantile(0.5), high: quantile(1 - LEFT_OUT) };
 }
 
-const MIDPOINTS = Array.from({ length: 22 }, (_, step) => 0.35 * 1.125 ** step);
-const STEEPNESSES = [1.2, 1.7, 2.4, 3.4];
-const TAIL_SHARES = [0.03, 0.1, 0.25];
-const TAIL_SLOWNESS = 3;
-const READING_ERROR = 0.0006;
-const SHAPE_ERROR = 0.2;
-const FG_STEPS = 48;
-const OUTCOMES = 61;
-
-function shareLeft({ midpoint, steepness, tailShare }: Shape, days: number): number {
-  const time = days / midpoint;
-  return (1 - tailShare) * 0.5 ** (time ** steepness) + tailShare * 0.5 ** (time / TAIL_SLOWNESS);
+/** What the readings alone suggest: today's pace, kept up for as long as the first half took. */
+function fallAtPace({ pace, paceDays, elapsed, halfTime, fall }: Trend): number {
+  return pace * (1 - paceDays / elapsed) ** SLOWING * halfTime + CREEP * fall;
 }
 
-/** Equally likely ends for a fermentation, none of them above `now`. */
-export function outcomesOf(start: Point, points: Point[], now: Point, prior: Prior): Outcome[] {
-  const fall = start.sg - now.sg;
-  const half = halfTime(start, points, fall);
-  const fits = MIDPOINTS.flatMap((ratio) =>
-    STEEPNESSES.flatMap((steepness) =>
-      TAIL_SHARES.map((tailShare) =>
-        fit({ midpoint: ratio * half, steepness, tailShare }, start, points, fall),
-      ),
-    ),
-  );
-  const room = Math.max(0, now.sg - GRAVITY.min);
-  const cells = Array.from({ length: FG_STEPS }, (_, step) => (step + 0.5) / FG_STEPS).flatMap(
-    (root) => {
-      const fg = now.sg - room * root ** 2;
-      const base = Math.log(root * belief(prior, fg));
-      return fits.map((f) => ({
-        fg,
-        shape: f.shape,
-        score: base + f.score - (f.precision * (fg - f.fg) ** 2) / 2,
-      }));
-    },
-  );
-  const best = cells.reduce((most, { score }) => Math.max(most, score), -Infinity);
-  const total = cells.reduce((sum, { score }) => sum + Math.exp(score - best), 0);
-  const outcomes: Outcome[] = [];
-  let passed = 0;
-  for (const { fg, shape, score } of cells) {
-    passed += (Math.exp(score - best) / total) * OUTCOMES;
-    while (outcomes.length + 0.5 < passed) {
-      outcomes.push({ fg, left: (day) => shareLeft(shape, day - start.day) });
-    }
-  }
-  return outcomes;
+/** The fall dies away exponentially, with this time constant. More to come takes longer. */
+export function decayDays(trend: Trend, toCome: Span): number {
+  const { halfTime, pace } = trend;
+  const amount = Math.max(toCome.mid, UNREADABLE);
+  const slowest = Math.max(halfTime, amount / pace);
+  return Math.min(slowest, halfTime * Math.sqrt(amount / fallAtPace(trend)));
 }
 
-function halfTime(start: Point, points: Point[], fall: number): number {
-  const sg = start.sg - fall / 2;
-  let before = start;
-  for (const point of points) {
-    if (point.sg <= sg) {
-      const share = (before.sg - sg) / (before.sg - point.sg);
-      return before.day + share * (point.day - before.day) - start.day;
-    }
-    before = point;
-  }
-  return before.day - start.day;
-}
-
-function fit(
-  shape: Shape,
-  start: Point,
-  points: Point[],
-  fall: number,
-): { shape: Shape; fg: number; precision: number; score: number } {
-  let [xx, xy, yy, weights] = [0, 0, 0, 1];
-  for (const { day, sg } of points) {
-    const x = 1 - shareLeft(shape, day - start.day);
-    const y = start.sg - sg;
-    const weight = 1 / (READING_ERROR ** 2 + (SHAPE_ERROR * fall * x * (1 - x)) ** 2);
-    xx += weight * x * x;
-    xy += weight * x * y;
-    yy += weight * y * y;
-    weights *= weight;
-  }
-  const score = (Math.log(weights) - yy + (xy * xy) / xx) / 2;
-  return { shape, fg: start.sg - xy / xx, precision: xx, score };
+/** Days until the fall still to come is lost in the scatter. */
+export function daysToLevel(toCome: Span, decay: number): Span {
+  const days = (amount: number): number => decay * Math.log(Math.max(1, amount / SCATTER));
+  return {
+    low: days(toCome.low) * FINISH.early,
+    mid: days(toCome.mid),
+    high: days(toCome.high) + FINISH.lateDays,
+  };
 }
