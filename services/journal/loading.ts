@@ -1,0 +1,88 @@
+import { inView } from '@/libs/journal/batch-views';
+import type { Batch } from '@/libs/records/batch';
+import { byDate, byTime, newestFirst, type BatchLog } from '@/libs/records/batch-log';
+import type { Listing, Repository } from '@/services/repository';
+
+import { EMPTY_JOURNAL, type JournalCore, type JournalState } from './journal-state';
+
+const FIRST_SCREENFUL = 12;
+const BATCHES_PER_READ = 25;
+
+export interface JournalLoading {
+  /** Reads the batches and enough logs for the first screen. A failure shows in the state. */
+  open: () => Promise<void>;
+  /** Makes sure that these batches' logs are in the state. */
+  loadLogs: (ids: readonly string[]) => Promise<void>;
+  /** Reads the remaining logs a few at a time, so that saves can come between. */
+  loadAllLogs: () => Promise<void>;
+}
+
+export function journalLoading({ repository, state, inTurn }: JournalCore): JournalLoading {
+  const read = (next: () => Promise<JournalState>): Promise<void> =>
+    inTurn(() =>
+      next().then(state.set, (cause: unknown) => state.set({ ...state.get(), failure: { cause } })),
+    );
+
+  const loadLogs = (ids: readonly string[]): Promise<void> =>
+    read(() => withLogsOf(ids, state.get(), repository));
+
+  return {
+    open: () =>
+      read(async () => {
+        const stored = await repository.batches.list();
+        const drafts = (await repository.drafts.list()).records;
+        const batches = newestFirst(stored.records);
+        const shown = inView(batches, 'all').slice(0, FIRST_SCREENFUL);
+        const opened = { ...EMPTY_JOURNAL, batches, drafts, unreadable: stored.unreadable };
+        return withLogsOf(idsOf(shown), opened, repository);
+      }),
+    loadLogs,
+    async loadAllLogs() {
+      const ids = idsOf(state.get().batches);
+      for (let from = 0; from < ids.length; from += BATCHES_PER_READ) {
+        await loadLogs(ids.slice(from, from + BATCHES_PER_READ));
+      }
+    },
+  };
+}
+
+/** A batch's log, read from storage if need be. Call it only within a turn. */
+export async function logOf(
+  { repository, state }: JournalCore,
+  id: string,
+): Promise<BatchLog | undefined> {
+  if (!state.get().logs.has(id)) state.set(await withLogsOf([id], state.get(), repository));
+  return state.get().logs.get(id);
+}
+
+async function withLogsOf(
+  ids: readonly string[],
+  state: JournalState,
+  repository: Repository,
+): Promise<JournalState> {
+  const batches = state.batches.filter(({ id }) => !state.logs.has(id) && ids.includes(id));
+  if (batches.length === 0) return state;
+
+  const readings = await repository.readings.list(idsOf(batches));
+  const photos = await repository.photos.list(idsOf(batches));
+  const tastings = await repository.tastings.list(idsOf(batches));
+
+  const logs = new Map(state.logs);
+  for (const batch of batches) {
+    const own = <Child extends { batchId: string }>({ records }: Listing<Child>): Child[] =>
+      records.filter(({ batchId }) => batchId === batch.id);
+    logs.set(batch.id, {
+      batch,
+      readings: byTime(own(readings)),
+      photos: byTime(own(photos)),
+      tastings: byDate(own(tastings)),
+    });
+  }
+  const unreadable =
+    state.unreadable + readings.unreadable + photos.unreadable + tastings.unreadable;
+  return { ...state, logs, unreadable };
+}
+
+function idsOf(batches: readonly Batch[]): string[] {
+  return batches.map(({ id }) => id);
+}

@@ -1,0 +1,38 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { PHOTO_FOLDER } from '@/libs/records/photo';
+
+import type { PhotoFiles } from './photo-files.types';
+
+const folder = (): Directory => new Directory(Paths.document, PHOTO_FOLDER);
+const fileAt = (path: string): File => new File(Paths.document, path);
+
+function deleteIfThere(file: File): void {
+  if (file.exists) file.delete();
+}
+
+export const photoFiles: PhotoFiles = {
+  async store(temporaryUri, path) {
+    folder().create({ idempotent: true });
+    await new File(temporaryUri).copy(fileAt(path));
+  },
+
+  async locate(path) {
+    const file = fileAt(path);
+    return file.exists ? file.uri : null;
+  },
+
+  async remove(path) {
+    deleteIfThere(fileAt(path));
+  },
+
+  async list() {
+    const photos = folder();
+    return photos.exists ? photos.list().map(({ name }) => `${PHOTO_FOLDER}/${name}`) : [];
+  },
+
+  discard(temporaryUri) {
+    // Only ever our own copy, never a file in the user's library.
+    if (temporaryUri.startsWith(Paths.cache.uri)) deleteIfThere(new File(temporaryUri));
+  },
+};
