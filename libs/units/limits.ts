@@ -40,6 +40,13 @@ export function isWithin(amount: number, unit: Unit, limits: Limits): boolean {
   return (limits.aboveMin ? exceeds(amount, min) : !exceeds(min, amount)) && !exceeds(amount, max);
 }
 
+/** Whether a stored value could have been typed, in any unit. 45 °P is past SG's own range. */
+export function acceptsBase(base: number, limits: Limits): boolean {
+  const ownUnits = Object.keys(limits.inUnit ?? {}) as Unit[];
+  const inOwnUnit = (unit: Unit): boolean => isWithin(UNITS[unit].fromBase(base, 1), unit, limits);
+  return Number.isFinite(base) && (isWithin(base, 'factor', limits) || ownUnits.some(inOwnUnit));
+}
+
 /** "from 0.990 to 1.200". The ends are rounded inwards, so both can be typed as shown. */
 export function describeLimits(limits: Limits, unit: Unit): string {
   const [min, max] = boundsIn(limits, unit);
@@ -52,4 +59,8 @@ export function describeLimits(limits: Limits, unit: Unit): string {
   const low = inward(min, 1);
   const high = withSymbol(inward(max, -1), unit);
   return limits.aboveMin ? `above ${low} and at most ${high}` : `from ${low} to ${high}`;
+}
+
+export function goesBelowZero(limits: Limits, unit: Unit): boolean {
+  return boundsIn(limits, unit)[0] < 0;
 }

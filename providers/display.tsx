@@ -1,0 +1,56 @@
+import { createContext, use, useDeferredValue, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import type { Units } from '@/libs/units/quantities';
+import type { Scheme } from '@/theme/colors';
+
+import { useServices } from './services';
+import { useSetting } from './settings';
+
+const UnitsContext = createContext<Units | null>(null);
+export const SchemeContext = createContext<Scheme>('light');
+
+interface Props {
+  /** Whether the children are covered by another screen. */
+  hidden?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * Brings units and colour scheme to one screen. Each screen has its own, so that a switch repaints
+ * the screen in front at once and the hidden ones afterwards, however many there are.
+ */
+export function DisplayProvider({ hidden = false, children }: Props): ReactNode {
+  const units = useChosenUnits();
+  const scheme = useChosenScheme();
+  const laterUnits = useDeferredValue(units);
+  const laterScheme = useDeferredValue(scheme);
+  return (
+    <SchemeContext value={hidden ? laterScheme : scheme}>
+      <UnitsContext value={hidden ? laterUnits : units}>{children}</UnitsContext>
+    </SchemeContext>
+  );
+}
+
+export function useUnits(): Units {
+  const units = use(UnitsContext);
+  if (!units) throw new Error('There is no DisplayProvider above this component.');
+  return units;
+}
+
+export function useChosenScheme(): Scheme {
+  const theme = useSetting('theme');
+  const system = useColorScheme();
+  if (theme !== 'system') return theme;
+  return system === 'dark' ? 'dark' : 'light';
+}
+
+function useChosenUnits(): Units {
+  const { groupMark } = useServices();
+  const gravityUnit = useSetting('gravityUnit');
+  const tempUnit = useSetting('tempUnit');
+  const volumeUnit = useSetting('volumeUnit');
+  const massUnit = useSetting('massUnit');
+  const brixWCF = useSetting('brixWCF');
+  return { gravityUnit, tempUnit, volumeUnit, massUnit, brixWCF, groupMark };
+}
