@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import data from '@/assets/data/hops.json';
-import type { SearchFields } from '@/libs/search/search';
+import { createSearch, type SearchFields } from '@/libs/search/search';
 
 import { label, labels, lazyLibrary, rangesInOrder } from './library';
 
@@ -45,3 +45,5 @@ export function hopSearchFields(hop: Hop): SearchFields {
     details: [hop.origin, ...hop.descriptors, ...hop.families],
   };
 }
+
+export const searchHops = createSearch(hopSearchFields);

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import data from '@/assets/data/styles.json';
-import type { SearchFields } from '@/libs/search/search';
+import { createSearch, type SearchFields } from '@/libs/search/search';
 
 import { label, labels, lazyLibrary, rangesInOrder } from './library';
 
@@ -48,3 +48,5 @@ export const styleLibrary = lazyLibrary(styleSchema, () => data);
 export function styleSearchFields(style: Style): SearchFields {
   return { names: [style.name, style.code], aliases: style.aliases, details: [style.category] };
 }
+
+export const searchStyles = createSearch(styleSearchFields);

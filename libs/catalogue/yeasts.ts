@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import data from '@/assets/data/yeasts.json';
-import type { SearchFields } from '@/libs/search/search';
+import { createSearch, type SearchFields } from '@/libs/search/search';
 
 import { label, labels, lazyLibrary, rangesInOrder } from './library';
 
@@ -54,3 +54,5 @@ export function yeastSearchFields(yeast: Yeast): SearchFields {
     details: [yeast.type, yeast.form, ...yeast.descriptors],
   };
 }
+
+export const searchYeasts = createSearch(yeastSearchFields);

@@ -27,8 +27,7 @@ export function formatDateRange(from: CalendarDate, to: CalendarDate, today: Cal
 export function formatMoment(moment: Instant, today: CalendarDate): string {
   // A formatter keeps the time zone it was made in, so it is given wall-clock time as UTC.
   clockFormat ??= new Intl.DateTimeFormat(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
+    timeStyle: 'short',
     timeZone: 'UTC',
   });
   const time = clockFormat.format(new Date(`${wallClock(moment)}:00Z`));

@@ -1,5 +1,5 @@
 import { SCORE_BANDS } from '@/libs/tasting/score';
-import { format, formatGap, formatRange } from '@/libs/units/format';
+import { formatGap, formatRange } from '@/libs/units/format';
 import type { Units } from '@/libs/units/quantities';
 
 export interface Explanation {
@@ -49,6 +49,14 @@ const TERMS = {
     body: () => [
       'The Standard Reference Method measures how dark a beer is: 2 is straw, 10 amber, 20 brown and 35 black. Past 40 the eye sees no difference.',
       'Europe’s EBC scale is the same measure times 1.97.',
+    ],
+  },
+  batchFigures: {
+    title: 'A batch’s figures',
+    body: () => [
+      'Original gravity (OG) is how much sugar the wort starts with, and final gravity (FG) is what is left when fermentation ends. The targets come from your recipe.',
+      'The target FG draws a line on the chart, guides the forecast and tells a stall from a finish.',
+      'Results are optional. Gylebook takes the OG and FG from your readings and works out the alcohol by volume (ABV), unless you set them here. Colour, in SRM, runs from 2 for straw to 35 for black and tints the batch’s glass.',
     ],
   },
   reading: {

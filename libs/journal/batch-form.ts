@@ -1,11 +1,12 @@
 import { z } from 'zod/v3';
 
+import { styleLibrary } from '@/libs/catalogue/styles';
 import type { CalendarDate } from '@/libs/dates/calendar';
 import { optionalNumber, requiredNumber, type FormSchema } from '@/libs/forms/fields';
 import { batchSchema, type Batch } from '@/libs/records/batch';
 import type { Entry } from '@/libs/units/entry';
 import { format } from '@/libs/units/format';
-import { ABV, GRAVITY, SRM, VOLUME } from '@/libs/units/limits';
+import { ABV, acceptsBase, GRAVITY, SRM, VOLUME, type Limits } from '@/libs/units/limits';
 import type { Units } from '@/libs/units/quantities';
 import { exceeds } from '@/libs/units/rounding';
 import { LITRES_PER_GALLON } from '@/libs/units/unit-table';
@@ -50,16 +51,26 @@ export function gravityOrderError(
   return `FG must not exceed OG. Enter ${format('gravity', og, units)} or less.`;
 }
 
-export function blankBatch(today: CalendarDate, units: Units, styleId: string | null): BatchFields {
+/** What a style's page or a calculator starts a batch with. Figures are text, in base units. */
+export type BatchSeed = Partial<
+  Record<'styleId' | 'targetOg' | 'targetFg' | 'abv' | 'srm', string>
+>;
+
+export function blankBatch(today: CalendarDate, units: Units, seed: BatchSeed): BatchFields {
+  // A seed can come from a link, so a figure out of range is dropped.
+  const figure = (text: string | undefined, limits: Limits): number | null =>
+    text && acceptsBase(Number(text), limits) ? Number(text) : null;
   return {
     name: '',
-    styleId,
+    styleId: styleLibrary().find(seed.styleId)?.id ?? null,
     brewDate: today,
     volumeL: units.volumeUnit === 'gal' ? 5 * LITRES_PER_GALLON : 20,
     status: 'planned',
-    targetOg: null,
-    targetFg: null,
+    targetOg: figure(seed.targetOg, GRAVITY),
+    targetFg: figure(seed.targetFg, GRAVITY),
     ...NO_RESULTS,
+    abv: figure(seed.abv, ABV),
+    srm: figure(seed.srm, SRM),
     hopIds: [],
     yeastId: null,
     ingredientText: '',

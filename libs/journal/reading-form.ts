@@ -36,8 +36,8 @@ export type ReadingValues = z.infer<typeof valuesSchema>;
 
 export interface ReadingOutput {
   fields: Omit<Reading, 'id' | 'batchId' | 'updatedAt'>;
-  /** The OG that the form had to ask for. It is saved as the batch's measured OG. */
-  askedOg: number | null;
+  /** A new measured OG for the batch: the one that the form had to ask for, or this reading. */
+  measuredOg: number | null;
 }
 
 export interface ReadingContext {
@@ -52,13 +52,14 @@ export interface ReadingContext {
 /** A saved reading keeps the Brix factor and calibration temperature that it was taken with. */
 export function readingContext(
   { batch, readings }: BatchLog,
-  saved: Reading | undefined,
+  id: string,
   units: Units,
   calibTempC: number,
 ): ReadingContext {
+  const saved = readings.find((reading) => reading.id === id);
   return {
     batch,
-    og: originalGravity(batch, saved ? withoutRecord(readings, saved.id) : readings),
+    og: originalGravity(batch, withoutRecord(readings, id)),
     units: { ...units, brixWCF: saved?.brixWCF ?? units.brixWCF },
     calibTempC: saved?.calibTempC ?? calibTempC,
   };
@@ -68,10 +69,10 @@ export function readingContext(
  * The scale that the gravity field shows. A unit switch converts between SG and Plato, which mean
  * the same. It never converts to or from Brix, because that would change the instrument.
  */
-export function shownScale(gravity: Entry, preferred: GravityUnit): GravityUnit {
-  const typedIn = GRAVITY_UNITS.find(
-    (unit) => typeof gravity === 'object' && unit === gravity?.unit,
-  );
+export function shownScale(gravity: Entry, units: Units): GravityUnit {
+  const preferred = units.gravityUnit;
+  const read = readEntry(gravity, GRAVITY, units);
+  const typedIn = GRAVITY_UNITS.find((unit) => 'typed' in read && unit === read.typed?.unit);
   return typedIn && (typedIn === 'brix' || preferred === 'brix') ? typedIn : preferred;
 }
 
@@ -141,7 +142,7 @@ export function readingFormSchema(
         `The correction works ${range}. Measure again in that range, or turn it off.`,
       );
     }
-    const askedOg =
+    const measuredOg =
       alcohol && !og
         ? read('originalBrix', GRAVITY, 'Enter the Brix from before fermentation began.')
         : null;
@@ -156,8 +157,11 @@ export function readingFormSchema(
       brixWCF: units.brixWCF,
       calibTempC,
     };
-    const sg = correctedSg(measurement, og?.sg ?? askedOg);
-    return { fields: { ...measurement, sg, takenAt: values.takenAt, note: values.note }, askedOg };
+    const sg = correctedSg(measurement, og?.sg ?? measuredOg);
+    return {
+      fields: { ...measurement, sg, takenAt: values.takenAt, note: values.note },
+      measuredOg,
+    };
   });
 }
 
@@ -193,4 +197,11 @@ export function rawDigits({ rawValue, rawUnit }: Reading): string {
   return typedDecimals > UNITS[rawUnit].decimals
     ? String(rawValue)
     : formatAmount(rawValue, rawUnit);
+}
+
+/** The same reading as the batch's measured OG. Wort holds no alcohol to correct for. */
+export function asOriginalGravity({ fields }: ReadingOutput): ReadingOutput {
+  const wort = { ...fields, alcoholCorrected: false };
+  const sg = correctedSg(wort, null);
+  return { fields: { ...wort, sg }, measuredOg: sg };
 }

@@ -4,6 +4,7 @@ import { figuresOf, type Figures } from '@/libs/fermentation/figures';
 import { flagsOf, type Flag } from '@/libs/fermentation/flags';
 import { isActive, type Batch } from '@/libs/records/batch';
 import type { BatchLog } from '@/libs/records/batch-log';
+import { oncePer } from '@/libs/state/once-per';
 
 /** All that the screens work out from a batch's records. */
 export interface BatchSummary {
@@ -16,19 +17,13 @@ export interface BatchSummary {
   bestScore: number | null;
 }
 
-const summaries = new WeakMap<BatchLog, BatchSummary>();
-
 /** Logs are immutable, so each is summarised once however many screens show it. */
-export function summarise(log: BatchLog): BatchSummary {
-  const known = summaries.get(log);
-  if (known) return known;
-
-  const { batch, readings, tastings } = log;
+export const summarise = oncePer(({ batch, readings, tastings }: BatchLog): BatchSummary => {
   const style = styleLibrary().find(batch.styleId);
   const yeast = yeastLibrary().find(batch.yeastId);
   const figures = figuresOf(batch, readings);
   const flags = flagsOf({ batch, figures, style, yeast });
-  const summary = {
+  return {
     style,
     yeast,
     figures,
@@ -36,9 +31,7 @@ export function summarise(log: BatchLog): BatchSummary {
     warning: isActive(batch) ? flags.find(({ calm }) => !calm) : undefined,
     bestScore: tastings.length > 0 ? Math.max(...tastings.map(({ score }) => score)) : null,
   };
-  summaries.set(log, summary);
-  return summary;
-}
+});
 
 /** The SRM range that fills a batch's glass: its own colour, or else its style's. */
 export function colourOf({ srm, styleId }: Batch): readonly [number, number] | undefined {

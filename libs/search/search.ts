@@ -1,3 +1,5 @@
+import { oncePer } from '@/libs/state/once-per';
+
 import { foldWords, spellOutUmlauts } from './fold';
 
 /** What an item can be found by, from the strongest match to the weakest. */
@@ -35,12 +37,7 @@ const INFIX_LENGTH = 3;
 export function createSearch<Item extends object>(
   fieldsOf: (item: Item) => SearchFields,
 ): Search<Item> {
-  const indexes = new WeakMap<Item, ItemIndex>();
-  const indexOf = (item: Item): ItemIndex => {
-    let index = indexes.get(item);
-    if (!index) indexes.set(item, (index = indexItem(fieldsOf(item))));
-    return index;
-  };
+  const indexOf = oncePer((item: Item) => indexItem(fieldsOf(item)));
 
   return (items, query) => {
     const literal = query.trim();

@@ -3,26 +3,26 @@ export const TASTING_FIELDS = [
   {
     name: 'aroma',
     label: 'Aroma',
-    help: 'Swirl and sniff first. Malt, hops, fruit or spice? Anything off?',
+    help: 'Swirl and sniff: malt, hops, fruit, anything off?',
   },
   {
     name: 'appearance',
     label: 'Appearance',
-    help: 'Hold it to the light: colour, clarity, and how long the head lasts.',
+    help: 'Hold it to the light: colour, clarity and head.',
   },
   {
     name: 'flavor',
     label: 'Flavour',
-    help: 'Follow a sip from start to aftertaste. Does malt or bitterness win?',
+    help: 'From first sip to aftertaste, do malt or hops win?',
   },
   {
     name: 'mouthfeel',
     label: 'Mouthfeel',
-    help: 'How it feels: body, fizz, warmth, creaminess or a drying grip.',
+    help: 'How it feels: body, fizz, warmth or a drying grip.',
   },
   {
     name: 'overall',
     label: 'Overall',
-    help: 'Would you pour another? Note one thing to change next time.',
+    help: 'Would you pour another? What would you change?',
   },
 ] as const;

@@ -1,0 +1,51 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DialogHost } from '@/components/overlays/DialogHost';
+import { ToastHost } from '@/components/overlays/ToastHost';
+import { DisplayProvider } from '@/providers/display';
+import { createMessages, MessagesContext } from '@/providers/messages';
+import { ServicesContext } from '@/providers/services';
+import { TodayProvider } from '@/providers/today';
+import type { Services } from '@/services/services';
+
+import { Navigation } from './navigation/Navigation';
+import { settleIn, startUp } from './start-up';
+import { SystemChrome } from './system/SystemChrome';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The root: it opens the services behind the splash screen and hands them to the providers. */
+export function App(): ReactNode {
+  const [messages] = useState(createMessages);
+  const [services, setServices] = useState<Services | null>(null);
+  useEffect(() => void startUp(messages).then(setServices), [messages]);
+
+  function onReady(): void {
+    SplashScreen.hide();
+    if (services) void settleIn(services);
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {services && (
+          <ServicesContext value={services}>
+            <MessagesContext value={messages}>
+              <TodayProvider>
+                <Navigation onReady={onReady} />
+                <DisplayProvider>
+                  <SystemChrome />
+                  <ToastHost />
+                  <DialogHost />
+                </DisplayProvider>
+              </TodayProvider>
+            </MessagesContext>
+          </ServicesContext>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

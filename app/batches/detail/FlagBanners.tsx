@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/feedback/Banner';
+import { useHelp } from '@/components/help/use-help';
+import { describeFlag } from '@/libs/fermentation/flag-text';
+import type { Flag } from '@/libs/fermentation/flags';
+import { summarise } from '@/libs/journal/summary';
+import type { BatchLog } from '@/libs/records/batch-log';
+import { useUnits } from '@/providers/display';
+
+export function FlagBanners({ log }: { log: BatchLog }): ReactNode {
+  return summarise(log).flags.map((flag) => <FlagBanner key={flag.kind} flag={flag} />);
+}
+
+function FlagBanner({ flag }: { flag: Flag }): ReactNode {
+  const { title, reason, detail, help: term } = describeFlag(flag, useUnits());
+  const help = useHelp(term);
+  return (
+    <>
+      <Banner
+        tone={flag.calm ? 'info' : 'warning'}
+        title={title}
+        lines={[reason, detail]}
+        actions={[{ label: flag.calm ? 'What this means' : 'What to try', onPress: help.open }]}
+      />
+      {help.sheet}
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { NotFound } from '@/components/feedback/NotFound';
+
+export function YeastScreen(): ReactNode {
+  return <NotFound what="Yeast" />;
+}

@@ -1,0 +1,95 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Touchable } from '@/components/buttons/Touchable';
+import { Icon, type IconName } from '@/components/text/Icon';
+import { Text } from '@/components/text/Text';
+import type { Tab } from '@/libs/records/settings';
+import { themedStyles } from '@/providers/theme';
+import { RADIUS, SIZE } from '@/theme/space';
+
+import { FIRST_SCREENS } from './routes';
+
+const ICONS: Record<Tab, IconName> = {
+  styles: 'glass-mug-variant',
+  ingredients: 'hops',
+  calculators: 'calculator-variant-outline',
+  batches: 'notebook-outline',
+  settings: 'cog-outline',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <TabItem
+            key={key}
+            routeKey={key}
+            tab={name as Tab}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface ItemProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  tab: Tab;
+  selected: boolean;
+}
+
+function TabItem({ routeKey, tab, selected, navigation }: ItemProps): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'primary' : 'muted';
+
+  function press(): void {
+    // On the tab in front, its stack answers this by going back to the top.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!selected) navigation.navigate(tab);
+  }
+
+  return (
+    <Touchable role="tab" aria-selected={selected} onPress={press} style={styles.tab}>
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Icon name={ICONS[tab]} size={22} color={ink} />
+      </View>
+      <Text
+        variant={selected ? 'captionStrong' : 'caption'}
+        color={ink}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {FIRST_SCREENS[tab]}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  pill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 56,
+    height: 30,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.background,
+  },
+  selected: { backgroundColor: colors.primaryTint },
+  label: { fontSize: 11, letterSpacing: -0.1 },
+}));

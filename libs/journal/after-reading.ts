@@ -1,0 +1,51 @@
+import type { BatchLog } from '@/libs/records/batch-log';
+import type { Reading } from '@/libs/records/reading';
+import { format } from '@/libs/units/format';
+import type { Units } from '@/libs/units/quantities';
+
+import type { BatchFields } from './batch-form';
+
+/** A change to the batch that the user is asked about. */
+export interface Offer {
+  title: string;
+  message: string;
+  accept: string;
+  decline: string;
+  change: Partial<BatchFields>;
+}
+
+/** What to offer once a new reading has been added to `before`. */
+export function offersAfterReading(
+  before: BatchLog,
+  added: Pick<Reading, 'takenAt' | 'sg'>,
+  units: Units,
+): Offer[] {
+  const { batch, readings } = before;
+  const offers: Offer[] = [];
+
+  if (batch.status === 'planned' && readings.length === 0) {
+    offers.push({
+      title: 'Move to Fermenting?',
+      message: `${batch.name} has its first reading.`,
+      accept: 'Move to Fermenting',
+      decline: 'Keep as Planned',
+      change: { status: 'fermenting' },
+    });
+  }
+
+  const newest = readings.every(({ takenAt }) => takenAt <= added.takenAt);
+  const outdated = [
+    batch.measuredFg !== null && `measured FG of ${format('gravity', batch.measuredFg, units)}`,
+    batch.abv !== null && `ABV of ${format('abv', batch.abv, units)}`,
+  ].filter(Boolean);
+  if (newest && outdated.length > 0) {
+    offers.push({
+      title: 'Follow the new reading?',
+      message: `The batch still shows its saved ${outdated.join(' and ')}. Clear that to work from this reading.`,
+      accept: 'Clear and follow',
+      decline: 'Keep as saved',
+      change: { measuredFg: null, abv: null },
+    });
+  }
+  return offers;
+}

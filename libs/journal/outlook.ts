@@ -1,0 +1,13 @@
+import { forecastOf, type Forecast } from '@/libs/forecast/forecast';
+import type { BatchLog } from '@/libs/records/batch-log';
+import { oncePer } from '@/libs/state/once-per';
+
+import { summarise } from './summary';
+
+/** A batch's forecast, or null once the beer has left the fermenter. */
+export const outlookOf = oncePer((log: BatchLog): Forecast | null => {
+  const { batch } = log;
+  if (batch.status === 'packaged' || batch.status === 'archived') return null;
+  const summary = summarise(log);
+  return forecastOf({ batch, ...summary }, summary.flags);
+});
