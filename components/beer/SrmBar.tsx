@@ -49,10 +49,11 @@ export function SrmBar({ min, max, openEnded }: Props): ReactNode {
 
   const band = formatSrmRange(min, max, openEnded);
   const bandAt = place(band, (from + to) / 2);
+  const taken = [Math.min(from, bandAt.left), Math.max(to, bandAt.left + bandAt.width)] as const;
   const ticks = TICKS.map((srm) => ({
     label: formatSrm(srm),
     at: place(formatSrm(srm), startOf(srm) + step / 2),
-  })).filter(({ at }) => at.left + at.width < bandAt.left || at.left > bandAt.left + bandAt.width);
+  })).filter(({ at }) => at.left + at.width < taken[0] || at.left > taken[1]);
 
   return (
     <View

@@ -36,6 +36,12 @@ const hopSchema = z
 
 export type Hop = z.infer<typeof hopSchema>;
 
+export const HOP_USES: Record<Hop['usage'], string> = {
+  aroma: 'aroma',
+  bittering: 'bittering',
+  dual: 'dual purpose',
+};
+
 export const hopLibrary = lazyLibrary(hopSchema, () => data);
 
 export function hopSearchFields(hop: Hop): SearchFields {

@@ -50,3 +50,8 @@ export function styleSearchFields(style: Style): SearchFields {
 }
 
 export const searchStyles = createSearch(styleSearchFields);
+
+/** "BJCP 2021" or "Brewers Association 2026". */
+export function guideName({ guide }: Style): string {
+  return guide.replace(/^BA\b/, 'Brewers Association');
+}

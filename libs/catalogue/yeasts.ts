@@ -5,6 +5,9 @@ import { createSearch, type SearchFields } from '@/libs/search/search';
 
 import { label, labels, lazyLibrary, rangesInOrder } from './library';
 
+export const YEAST_TYPES = ['ale', 'lager', 'wheat', 'wine', 'other'] as const;
+export const FLOCCULATIONS = ['low', 'medium', 'high'] as const;
+
 /** Null where the maker doesn't publish the figure. */
 const published = z.number().positive().max(100).nullable();
 
@@ -15,9 +18,9 @@ const yeastSchema = z
     lab: label,
     code: label.nullable(),
     aliases: labels,
-    type: z.enum(['ale', 'lager', 'wheat', 'wine', 'other']),
+    type: z.enum(YEAST_TYPES),
     form: z.enum(['dry', 'liquid']),
-    flocculation: z.enum(['low', 'medium', 'high']),
+    flocculation: z.enum(FLOCCULATIONS),
     attenMin: published,
     attenMax: published,
     tempMinC: z.number(),

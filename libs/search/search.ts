@@ -9,8 +9,12 @@ export interface SearchFields {
   details?: readonly string[];
 }
 
-/** Filters items by a query, best match first. An empty query returns the items themselves. */
-export type Search<Item> = (items: readonly Item[], query: string) => readonly Item[];
+export interface Search<Item> {
+  /** Filters items by a query, best match first. An empty query returns the items themselves. */
+  (items: readonly Item[], query: string): readonly Item[];
+  /** Indexes items ahead of time, so that the first keystroke doesn't have to. */
+  prepare: (items: readonly Item[]) => void;
+}
 
 interface NameIndex {
   /** Each name with its words run together, between spaces: " safaleus05 ". */
@@ -39,7 +43,7 @@ export function createSearch<Item extends object>(
 ): Search<Item> {
   const indexOf = oncePer((item: Item) => indexItem(fieldsOf(item)));
 
-  return (items, query) => {
+  function search(items: readonly Item[], query: string): readonly Item[] {
     const literal = query.trim();
     if (literal === '') return items;
     const words = foldWords(literal);
@@ -52,7 +56,9 @@ export function createSearch<Item extends object>(
       if (place >= 0) (byRank[place] ??= []).push(item);
     }
     return byRank.flat();
-  };
+  }
+  search.prepare = (items: readonly Item[]): void => items.forEach(indexOf);
+  return search;
 }
 
 function indexItem({ names, aliases = [], details = [] }: SearchFields): ItemIndex {
