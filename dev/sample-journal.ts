@@ -80,7 +80,7 @@ function ferment(count: number, days: number, og: number, fg: number): Sketch['r
 // prettier-ignore
 const SHOWCASE: Sketch[] = [
   { id: 'spring-pils', name: 'Spring Pils', styleId: 'german-pils', status: 'planned', daysAgo: -9,
-    targetOg: 1.047, targetFg: 1.01, hopIds: ['tettnang'] },
+    targetOg: 1.047, targetFg: 1.01, hopIds: ['tettnanger'] },
   { id: 'harbour-light', name: 'Harbour Light', styleId: 'american-ipa', daysAgo: 5,
     targetOg: 1.062, targetFg: 1.011, hopIds: ['citra', 'cascade'], yeastId: 'fermentis-us-05',
     ingredientText: 'Pale ale malt with a little Munich.', processNotes: 'Whirlpool for twenty minutes.',

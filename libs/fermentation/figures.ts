@@ -21,7 +21,7 @@ export function figuresOf(batch: Batch, readings: readonly Reading[]): Figures {
   const og = originalGravity(batch, readings);
   const last = readings.at(-1);
   const latest = batch.measuredFg ?? last?.sg ?? null;
-  const loneFigure = batch.measuredFg === null && last === og?.reading;
+  const loneFigure = batch.measuredFg === null && last === og?.reading && latest === og?.sg;
   const pair = og && latest !== null && !loneFigure ? ([og.sg, latest] as const) : null;
   return {
     og,

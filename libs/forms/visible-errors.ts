@@ -14,7 +14,7 @@ interface FormProgress {
 const NO_ERRORS: FieldErrors = {};
 
 /** The lowest and highest ways in which a half-typed number could go on. */
-const ENDINGS = ['1', '01', '001', '9', '99', '999', '.999'];
+const ENDINGS = ['1', '01', '001', '9', '99', '999', '199', '.999'];
 
 /**
  * The errors worth showing now. An empty field is not scolded before the form is submitted, and

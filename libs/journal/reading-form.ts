@@ -147,6 +147,9 @@ export function readingFormSchema(
         ? read('originalBrix', GRAVITY, 'Enter the Brix from before fermentation began.')
         : null;
     if (!typed || !rawUnit) return z.NEVER;
+    if (measuredOg !== null && measuredOg <= UNITS.brix.toBase(typed.amount, units.brixWCF)) {
+      fail('originalBrix', 'The original Brix must be higher than this reading.');
+    }
 
     const measurement = {
       rawValue: typed.amount,

@@ -22,7 +22,8 @@ function tidy(text: string): string {
     .replace(/’/g, "'")
     .replace(/[−–—]/g, '-')
     .trim()
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/^([sof]g)[\s:=]*(.*)/, '$2 $1');
 }
 
 /** Reads a number as people type it, with either decimal mark. Null when it is no number. */

@@ -2,6 +2,7 @@ import { formatAmount, withSymbol } from './format';
 import { describeLimits, GRAVITY, isWithin, type Limits } from './limits';
 import { parseNumber, type TypedNumber } from './parse-number';
 import { unitSpelled } from './quantities';
+import { roundTo } from './rounding';
 import type { Unit } from './unit-table';
 
 export interface Amount {
@@ -42,7 +43,7 @@ function readSg(
   range: string,
 ): Amount | { error: string } {
   // Brewers say "ten forty-eight" and often type it that way.
-  const sg = isWithin(amount / 1000, 'sg', GRAVITY) ? amount / 1000 : amount;
+  const sg = isWithin(amount / 1000, 'sg', GRAVITY) ? roundTo(amount / 1000, 6) : amount;
   if (isWithin(sg, 'sg', limits)) return { amount: sg, unit: 'sg' };
 
   const guesses: string[] = [];

@@ -1,6 +1,6 @@
 // Drives the whole app as its user does: by what is written on the screen.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Linking, Modal, Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { DateTimePickerAndroid } from '@/test/stand-ins/datetimepicker';
@@ -35,15 +35,16 @@ export async function relaunch(path?: string) {
   await launch(path);
 }
 
-/** The control with this name. If a dialog or sheet has one too, that is the one. */
+/** The control with this name, in the dialog or sheet if one is open. */
 export function control(name: Words) {
   const role = /^(button|link|tab|radio|checkbox|switch)$/;
-  return screen.getAllByRole(role, { name }).at(-1);
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return (modal ? within(modal) : screen).getAllByRole(role, { name }).at(-1);
 }
 
 export async function tap(...names: Words[]) {
   for (const name of names) {
-    await act(async () => fireEvent.press(control(name)));
+    await act(async () => void fireEvent.press(control(name)));
     await settle();
   }
 }

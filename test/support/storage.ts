@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
+import { writeFileSync } from 'node:fs';
 
 import type { BatchLog } from '@/libs/records/batch-log';
 import { createSqliteRepository } from '@/services/sqlite/sqlite-repository';
 import { device } from '@/test/stand-ins/device';
 import { File, Paths } from '@/test/stand-ins/expo-file-system';
+
+import { jpeg } from './jpeg';
 
 /** Puts batches on the device, as an earlier run of the app would have. */
 export function store(...logs: BatchLog[]) {
@@ -23,13 +25,10 @@ export async function stored(kind: 'batches' | 'readings' | 'photos' | 'tastings
   return (await createSqliteRepository()[kind].list()).records;
 }
 
-/** A JPEG in the cache folder as a camera leaves it, with its location in the EXIF. */
+/** A photo in the cache folder, where the picker leaves it. */
 export async function cameraPhoto(width = 80, height = 60, orientation = 1) {
   const file = new File(Paths.cache, `${randomUUID()}.jpg`);
-  await sharp({ create: { width, height, channels: 3, background: '#c70' } })
-    .withMetadata({ orientation })
-    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
-    .toFile(file.path);
+  writeFileSync(file.path, await jpeg(width, height, orientation));
   return { uri: file.uri };
 }
 

@@ -32,7 +32,8 @@ interface Props {
 
 export function BatchForm({ title, draft, initial, write, onSaved }: Props): ReactNode {
   const units = useUnits();
-  const form = useRecordForm({ draft, schema: batchFormSchema(units), initial, dated: 'brewDate' });
+  const dated = draft.batchId === null ? 'brewDate' : undefined;
+  const form = useRecordForm({ draft, schema: batchFormSchema(units), initial, dated });
   const style = styleLibrary().find(form.values.styleId);
   const ogHint = style && `Style ${formatRange('gravity', style.ogMin, style.ogMax, units)}`;
   const fgHint = style && `Style ${formatRange('gravity', style.fgMin, style.fgMax, units)}`;
