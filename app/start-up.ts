@@ -29,8 +29,9 @@ export async function startUp(messages: Messages): Promise<Services> {
 }
 
 /** What can wait until the first screen is up. */
-export async function settleIn({ journal }: Services): Promise<void> {
+export async function settleIn({ journal, userFiles }: Services): Promise<void> {
   await journal.loadAllLogs();
   // A sweep that fails has removed nothing, and the next start tries again.
   if (!journal.state.get().failure) await journal.sweepPhotoFiles().catch(() => undefined);
+  await userFiles.tidy().catch(() => undefined);
 }

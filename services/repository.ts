@@ -16,6 +16,8 @@ export interface Table<Item> {
   get: (id: string) => Promise<Item | null>;
   /** Adds the record, or replaces the one with its id. */
   save: (record: Item) => Promise<void>;
+  /** Saves many, far faster than one by one. Only a transaction makes it all or nothing. */
+  saveAll: (records: readonly Item[]) => Promise<void>;
   delete: (id: string) => Promise<void>;
 }
 
@@ -44,4 +46,7 @@ export interface Repository extends Tables {
   /** Everything written through the given tables is kept, or none of it. */
   transaction: <Result>(work: (tables: Tables) => Promise<Result>) => Promise<Result>;
   deleteBatchWithChildren: (id: string) => Promise<void>;
+  /** Deletes every record and draft, damaged ones too. The settings stay. */
+  deleteAll: () => Promise<void>;
+  bytesUsed: () => Promise<number>;
 }

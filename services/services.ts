@@ -2,6 +2,8 @@ import { getLocales } from 'expo-localization';
 
 import { defaultSettings } from '@/libs/records/settings';
 
+import { userFiles } from './files/user-files';
+import type { UserFiles } from './files/user-files.types';
 import { createJournal, type Journal } from './journal/journal';
 import { photoFiles } from './photos/photo-files';
 import type { PhotoFiles } from './photos/photo-files.types';
@@ -15,16 +17,26 @@ export interface Services {
   journal: Journal;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
+  userFiles: UserFiles;
   /** The mark that the device puts between thousands. */
   groupMark: string;
+  decimalMark: string;
 }
 
 /** Resolves once the first screen has what it needs. A journal that won't open says so itself. */
 export async function openServices(repository: Repository): Promise<Services> {
   const journal = createJournal(repository, photoFiles);
   const opening = journal.open();
-  const [{ regionCode, digitGroupingSeparator }] = getLocales();
+  const [{ regionCode, digitGroupingSeparator, decimalSeparator }] = getLocales();
   const settings = await openSettings(repository.settings, defaultSettings(regionCode));
   await opening;
-  return { settings, journal, photoFiles, photoPicker, groupMark: digitGroupingSeparator ?? ',' };
+  return {
+    settings,
+    journal,
+    photoFiles,
+    photoPicker,
+    userFiles,
+    groupMark: digitGroupingSeparator ?? ',',
+    decimalMark: decimalSeparator ?? '.',
+  };
 }

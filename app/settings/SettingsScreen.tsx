@@ -1,35 +1,43 @@
 import type { ReactNode } from 'react';
 
-import { Segmented } from '@/components/controls/Segmented';
+import { useOpen } from '@/app/navigation/use-open';
+import { AfterFirstPaint } from '@/components/layout/AfterFirstPaint';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Section } from '@/components/layout/Section';
 import { UnitSwitches } from '@/components/units/UnitSwitches';
-import { useSetting, useUpdateSettings } from '@/providers/settings';
 
-const THEMES = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
+import { Appearance } from './Appearance';
+import { Instruments } from './Instruments';
+import { JournalSections } from './JournalSections';
+import { SettingRow } from './parts/SettingRow';
 
 export function SettingsScreen(): ReactNode {
-  const update = useUpdateSettings();
+  const open = useOpen();
   return (
     <Screen header={<Header title="Settings" />}>
       <ScrollBody gap="lg">
         <Section title="Units">
           <UnitSwitches />
         </Section>
-        <Section title="Theme">
-          <Segmented
-            label="Theme"
-            choices={THEMES}
-            value={useSetting('theme')}
-            onChange={(theme) => update({ theme })}
-          />
+        <Section title="Appearance" gap="xs">
+          <Appearance />
         </Section>
+        <Section title="Instruments" gap="xs">
+          <Instruments />
+        </Section>
+        <AfterFirstPaint>
+          <JournalSections />
+          <Section title="About" gap="xs">
+            <SettingRow
+              icon="information-outline"
+              label="About Gylebook"
+              caption="Version, privacy, credits and licences"
+              onPress={() => open('About')}
+            />
+          </Section>
+        </AfterFirstPaint>
       </ScrollBody>
     </Screen>
   );

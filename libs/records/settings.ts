@@ -29,6 +29,14 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** A setting that the user chooses, unlike the dates that the app notes beside them. */
+export type Preference = Exclude<keyof Settings, 'lastBackupAt' | 'updatedAt'>;
+
+export function preferencesIn(settings: Partial<Settings>): Preference[] {
+  const keys = Object.keys(settings) as (keyof Settings)[];
+  return keys.filter((key) => key !== 'lastBackupAt' && key !== 'updatedAt');
+}
+
 /** @param region The device's ISO 3166 region code. */
 export function defaultSettings(region: string | null): Settings {
   const us = region === 'US';

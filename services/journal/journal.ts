@@ -8,8 +8,10 @@ import { EMPTY_JOURNAL, type JournalState } from './journal-state';
 import { journalLoading, type JournalLoading } from './loading';
 import { photoActions, type PhotoActions } from './photo-actions';
 import { recordActions, type RecordActions } from './record-actions';
+import { wholeJournal, type WholeJournal } from './whole-journal';
 
-export interface Journal extends JournalLoading, RecordActions, PhotoActions, DraftActions {
+export interface Journal
+  extends JournalLoading, RecordActions, PhotoActions, DraftActions, WholeJournal {
   state: Observable<JournalState>;
 }
 
@@ -21,5 +23,6 @@ export function createJournal(repository: Repository, photoFiles: PhotoFiles): J
     ...recordActions(core),
     ...photoActions(core),
     ...draftActions(core),
+    ...wholeJournal(core),
   };
 }

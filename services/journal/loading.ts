@@ -17,25 +17,13 @@ export interface JournalLoading {
   loadAllLogs: () => Promise<void>;
 }
 
-export function journalLoading({ repository, state, inTurn }: JournalCore): JournalLoading {
-  const read = (next: () => Promise<JournalState>): Promise<void> =>
-    inTurn(() =>
-      next().then(state.set, (cause: unknown) => state.set({ ...state.get(), failure: { cause } })),
-    );
-
+export function journalLoading(core: JournalCore): JournalLoading {
+  const { repository, state, inTurn } = core;
   const loadLogs = (ids: readonly string[]): Promise<void> =>
-    read(() => withLogsOf(ids, state.get(), repository));
+    inTurn(() => show(core, withLogsOf(ids, state.get(), repository)));
 
   return {
-    open: () =>
-      read(async () => {
-        const stored = await repository.batches.list();
-        const drafts = (await repository.drafts.list()).records;
-        const batches = newestFirst(stored.records);
-        const shown = inView(batches, 'all').slice(0, FIRST_SCREENFUL);
-        const opened = { ...EMPTY_JOURNAL, batches, drafts, unreadable: stored.unreadable };
-        return withLogsOf(idsOf(shown), opened, repository);
-      }),
+    open: () => inTurn(() => reopen(core)),
     loadLogs,
     async loadAllLogs() {
       const ids = idsOf(state.get().batches);
@@ -44,6 +32,26 @@ export function journalLoading({ repository, state, inTurn }: JournalCore): Jour
       }
     },
   };
+}
+
+/** Starts the state afresh from storage. Call it only within a turn. */
+export function reopen(core: JournalCore): Promise<void> {
+  return show(core, firstScreenful(core.repository));
+}
+
+function show({ state }: JournalCore, read: Promise<JournalState>): Promise<void> {
+  return read.then(state.set, (cause: unknown) =>
+    state.set({ ...state.get(), failure: { cause } }),
+  );
+}
+
+async function firstScreenful(repository: Repository): Promise<JournalState> {
+  const stored = await repository.batches.list();
+  const drafts = (await repository.drafts.list()).records;
+  const batches = newestFirst(stored.records);
+  const shown = inView(batches, 'all').slice(0, FIRST_SCREENFUL);
+  const opened = { ...EMPTY_JOURNAL, batches, drafts, unreadable: stored.unreadable };
+  return withLogsOf(idsOf(shown), opened, repository);
 }
 
 /** A batch's log, read from storage if need be. Call it only within a turn. */

@@ -2,6 +2,11 @@
 export interface PhotoFiles {
   /** Copies a temporary image into storage. */
   store: (temporaryUri: string, path: string) => Promise<void>;
+  write: (path: string, jpeg: Uint8Array) => Promise<void>;
+  read: (path: string) => Promise<Uint8Array>;
+  /** 0 if the file is missing. */
+  sizeOf: (path: string) => Promise<number>;
+  bytesUsed: () => Promise<number>;
   /** An address that an image view can show, or null if the file is missing. */
   locate: (path: string) => Promise<string | null>;
   /** Does nothing if the file is missing. */

@@ -18,18 +18,31 @@ function unlessMissing(error: unknown): null {
   throw error;
 }
 
+async function fileAt(path: string): Promise<File> {
+  return (await (await folder()).getFileHandle(nameOf(path))).getFile();
+}
+
+async function put(path: string, image: Blob): Promise<void> {
+  const file = await (await folder()).getFileHandle(nameOf(path), { create: true });
+  await image.stream().pipeTo(await file.createWritable());
+}
+
 /** Photos in the browser's origin-private file system. */
 export const photoFiles: PhotoFiles = {
-  async store(temporaryUri, path) {
-    const image = await (await fetch(temporaryUri)).blob();
-    const file = await (await folder()).getFileHandle(nameOf(path), { create: true });
-    await image.stream().pipeTo(await file.createWritable());
+  store: async (temporaryUri, path) => put(path, await (await fetch(temporaryUri)).blob()),
+  write: (path, jpeg) => put(path, new Blob([jpeg as Uint8Array<ArrayBuffer>])),
+  read: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
+  sizeOf: async (path) => (await fileAt(path).catch(unlessMissing))?.size ?? 0,
+
+  async bytesUsed() {
+    const sizes = await Promise.all((await photoFiles.list()).map(photoFiles.sizeOf));
+    return sizes.reduce((sum, size) => sum + size, 0);
   },
 
   async locate(path) {
     if (!addresses.has(path)) {
-      const file = await (await folder()).getFileHandle(nameOf(path)).catch(unlessMissing);
-      if (file) addresses.set(path, URL.createObjectURL(await file.getFile()));
+      const file = await fileAt(path).catch(unlessMissing);
+      if (file) addresses.set(path, URL.createObjectURL(file));
     }
     return addresses.get(path) ?? null;
   },

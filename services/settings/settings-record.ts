@@ -1,24 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { rethrowStorageError } from '@/libs/errors/problem';
-import { salvageSettings } from '@/libs/records/settings';
+import { salvageSettings, type Settings } from '@/libs/records/settings';
 import type { SettingsRecord } from '@/services/repository';
 
 const KEY = 'gylebook.settings';
 const VERSION = 1;
 
-export const settingsRecord: SettingsRecord = {
-  async get(defaults) {
-    const stored = await AsyncStorage.getItem(KEY);
-    try {
-      return salvageSettings(JSON.parse(stored ?? '{}'), defaults);
-    } catch {
-      return defaults;
-    }
-  },
+export function encodeSettings(settings: Settings): string {
+  return JSON.stringify({ version: VERSION, ...settings });
+}
 
+export function decodeSettings(json: string, fallback: Settings): Settings {
+  try {
+    return salvageSettings(JSON.parse(json), fallback);
+  } catch {
+    return fallback;
+  }
+}
+
+export const settingsRecord: SettingsRecord = {
+  get: async (defaults) => decodeSettings((await AsyncStorage.getItem(KEY)) ?? '{}', defaults),
   save: (settings) =>
-    AsyncStorage.setItem(KEY, JSON.stringify({ version: VERSION, ...settings })).catch(
-      rethrowStorageError,
-    ),
+    AsyncStorage.setItem(KEY, encodeSettings(settings)).catch(rethrowStorageError),
 };

@@ -1,5 +1,5 @@
-import { now } from '@/libs/dates/calendar';
-import type { Settings } from '@/libs/records/settings';
+import { editTime } from '@/libs/backup/edit-time';
+import { preferencesIn, type Settings } from '@/libs/records/settings';
 import { observable, type Observable } from '@/libs/state/observable';
 import { createQueue } from '@/libs/state/queue';
 import type { SettingsRecord } from '@/services/repository';
@@ -21,7 +21,8 @@ export async function openSettings(
     get,
     subscribe,
     update(change) {
-      changes = { ...changes, updatedAt: now(), ...change };
+      if (preferencesIn(change).length > 0) changes.updatedAt = editTime(get().updatedAt);
+      changes = { ...changes, ...change };
       set({ ...get(), ...changes });
       // Reads before writing, so that a failed read at start-up never overwrites stored settings.
       return inTurn(async () => record.save({ ...(await record.get(defaults)), ...changes }));

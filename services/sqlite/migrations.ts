@@ -1,8 +1,6 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
-
 import { Problem } from '@/libs/errors/problem';
 
-import { inTransaction, query } from './sql';
+import { inTransaction, pragma, type Database } from './sql';
 
 /** Entry n takes a database from version n to n + 1. A released entry is never edited. */
 const MIGRATIONS = [
@@ -75,16 +73,17 @@ const MIGRATIONS = [
    CREATE INDEX tastingsByBatch ON tastings (batchId);`,
 ];
 
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
 /** Brings a database up to the current version, wholly or not at all. */
-export async function migrate(db: SQLiteDatabase): Promise<void> {
-  const [row] = await query(db, 'PRAGMA user_version');
-  const version = Number(row?.user_version);
-  if (version === MIGRATIONS.length) return;
-  if (version > MIGRATIONS.length) {
+export async function migrate(db: Database): Promise<void> {
+  const version = await pragma(db, 'user_version');
+  if (version === SCHEMA_VERSION) return;
+  if (version > SCHEMA_VERSION) {
     throw new Problem('It was saved by a newer version of Gylebook. Update the app to open it.');
   }
   await inTransaction(db, async () => {
     for (const migration of MIGRATIONS.slice(version)) await db.execAsync(migration);
-    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    await db.execAsync(`PRAGMA user_version = ${SCHEMA_VERSION}`);
   });
 }

@@ -8,7 +8,9 @@ import { readingSchema } from '@/libs/records/reading';
 import { tastingSchema } from '@/libs/records/tasting';
 import type { ChildTable, Listing, Tables } from '@/services/repository';
 
-import type { Row } from './sql';
+import { query, type Database, type Row } from './sql';
+
+const ROWS_PER_STATEMENT = 50;
 
 type RunSql = (sql: string, params?: SQLiteBindValue[]) => Promise<Row[]>;
 
@@ -20,6 +22,10 @@ export function sqlTables(run: RunSql): Tables {
     tastings: sqlTable('tastings', tastingSchema, run),
     drafts: sqlTable('drafts', draftSchema, run),
   };
+}
+
+export function tablesIn(db: Database): Tables {
+  return sqlTables((sql, params) => query(db, sql, params));
 }
 
 /** A table with a column for each field of a schema. Lists and maps are stored as JSON. */
@@ -35,8 +41,23 @@ function sqlTable<Schema extends z.SomeZodObject>(
   const json = columnsOf(z.ZodArray, z.ZodRecord);
 
   // Not INSERT OR REPLACE, which would delete the old row and with it a batch's children.
-  const upsert = `INSERT INTO ${name} (${columns.join()}) VALUES (${marks(columns)})
+  const upsert = (rows: readonly unknown[]): string =>
+    `INSERT INTO ${name} (${columns.join()}) VALUES ${rows.map(() => `(${marks(columns)})`).join()}
     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`;
+
+  function encode(record: z.infer<Schema>): SQLiteBindValue[] {
+    const fields = schema.parse(record);
+    return columns.map((column) =>
+      json.includes(column) ? JSON.stringify(fields[column]) : fields[column],
+    );
+  }
+
+  async function saveAll(records: readonly z.infer<Schema>[]): Promise<void> {
+    for (let from = 0; from < records.length; from += ROWS_PER_STATEMENT) {
+      const rows = records.slice(from, from + ROWS_PER_STATEMENT);
+      await run(upsert(rows), rows.flatMap(encode));
+    }
+  }
 
   function decode(row: Row): z.infer<Schema>[] {
     const fields: Record<string, unknown> = row;
@@ -61,12 +82,8 @@ function sqlTable<Schema extends z.SomeZodObject>(
   return {
     list: (batchIds) => select(batchIds && `WHERE batchId IN (${marks(batchIds)})`, batchIds),
     get: async (id) => (await select('WHERE id = ?', [id])).records[0] ?? null,
-    async save(record) {
-      const fields = schema.parse(record);
-      const encode = (column: string): SQLiteBindValue =>
-        json.includes(column) ? JSON.stringify(fields[column]) : fields[column];
-      await run(upsert, columns.map(encode));
-    },
+    save: (record) => saveAll([record]),
+    saveAll,
     async delete(id) {
       await run(`DELETE FROM ${name} WHERE id = ?`, [id]);
     },

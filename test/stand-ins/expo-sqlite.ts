@@ -1,42 +1,31 @@
 // The part of expo-sqlite that the app uses, over real SQLite in the device's temporary folder.
-import Database from 'better-sqlite3';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { device } from './device';
+import { device, SANDBOX } from './device';
+import { connectTo } from './sqlite-connection';
 
-const toBinding = (value: unknown) => (typeof value === 'boolean' ? Number(value) : value);
-const step = (sql: string) => device.beforeStep(`sql ${sql.replace(/\s+/g, ' ').slice(0, 40)}`);
+/** A plain path, not a URI, as on both platforms. */
+export const defaultDatabaseDirectory = `${SANDBOX}/documents/SQLite`;
 
-export async function openDatabaseAsync(name: string) {
+export async function openDatabaseAsync(
+  name: string,
+  _options = {},
+  directory = defaultDatabaseDirectory,
+) {
   device.beforeStep(`sql open ${name}`);
-  const folder = path.join(device.root, 'documents', 'SQLite');
+  if (directory.startsWith('content:')) throw new Error(`Could not open database ${directory}`);
+  const folder = device.pathOf(directory);
   fs.mkdirSync(folder, { recursive: true });
-  const db = new Database(path.join(folder, name));
-  // better-sqlite3 turns foreign keys on by itself. A phone's SQLite does not.
-  db.pragma('foreign_keys = OFF');
-  device.connections.add(db);
-
+  const connection = connectTo(path.join(folder, name), (sql) =>
+    device.beforeStep(`sql ${sql.slice(0, 80).replace(/\s+/g, ' ').slice(0, 40)}`),
+  );
+  device.connections.add(connection.raw);
   return {
-    async execAsync(sql: string) {
-      step(sql);
-      db.exec(sql);
-    },
-    async prepareAsync(sql: string) {
-      const statement = db.prepare(sql);
-      return {
-        async executeAsync(params: unknown[]) {
-          step(sql);
-          const bound = params.map(toBinding);
-          const rows = statement.reader ? statement.all(bound) : (statement.run(bound), []);
-          return { getAllAsync: async () => rows };
-        },
-        async finalizeAsync() {},
-      };
-    },
-    async closeAsync() {
-      device.connections.delete(db);
-      db.close();
+    ...connection,
+    closeAsync() {
+      device.connections.delete(connection.raw);
+      return connection.closeAsync();
     },
   };
 }

@@ -33,6 +33,9 @@ export function createMemoryRepository(): Repository {
       const at = rows.findIndex((row) => row.name === name && row.record.id === record.id);
       rows = at < 0 ? [...rows, { name, record }] : rows.with(at, { name, record });
     },
+    async saveAll(records) {
+      for (const record of records) await table(name).save(record);
+    },
     async delete(id) {
       const isChild = ({ record }) => name === 'batches' && record.batchId === id;
       rows = rows.filter((row) => !(row.name === name && row.record.id === id) && !isChild(row));
@@ -47,6 +50,8 @@ export function createMemoryRepository(): Repository {
       save: async (next) => void (settings = next),
     },
     deleteBatchWithChildren: tables.batches.delete,
+    deleteAll: async () => void (rows = []),
+    bytesUsed: async () => JSON.stringify(rows).length,
     async transaction(work) {
       const before = rows;
       return work(tables).catch((error) => {

@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+import { chooseFile, control, tap, text } from './steps';
+
+const LARGE_JOURNAL = { timeout: 180_000 };
+
+/** Restores a backup file through Settings. It starts on any tab and ends on the Batches tab. */
+export async function restoreBackup(page: Page, file: string): Promise<void> {
+  await tap(page, 'Settings', /^Restore a backup/);
+  await chooseFile(page, 'Choose a file', file);
+  await control(page, 'Restore').tap(LARGE_JOURNAL);
+  await text(page, 'Backup restored').waitFor(LARGE_JOURNAL);
+  await tap(page, 'Done', 'Batches');
+}
