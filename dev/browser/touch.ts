@@ -20,6 +20,8 @@ export async function swipe(
       touchPoints,
     });
   }
+  // Coming to rest first starts no fling, which would swallow the next tap.
+  await page.waitForTimeout(150);
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await browser.detach();
 }

@@ -33,19 +33,20 @@ export function extentOf(values: readonly number[], leastSpan: number, margin: n
   return [(low + high) / 2 - half, (low + high) / 2 + half];
 }
 
-/** The index of the point nearest to a touch, or null if none is within `reach` of it sideways. */
+/** The index of the point in view that is nearest to a touch, however roughly that was aimed. */
 export function nearestPoint(
   series: Series,
   frame: Frame,
   touch: { x: number; y: number },
-  reach: number,
 ): number | null {
   let nearest: number | null = null;
   let least = Infinity;
   series.xs.forEach((x, index) => {
-    const across = toX(frame, x) - touch.x;
-    const distance = Math.hypot(across, toY(frame, series.ys[index] ?? 0) - touch.y);
-    if (x >= frame.x[0] && x <= frame.x[1] && Math.abs(across) <= reach && distance <= least) {
+    const distance = Math.hypot(
+      toX(frame, x) - touch.x,
+      toY(frame, series.ys[index] ?? 0) - touch.y,
+    );
+    if (x >= frame.x[0] && x <= frame.x[1] && distance <= least) {
       [nearest, least] = [index, distance];
     }
   });

@@ -33,9 +33,11 @@ export const summarise = oncePer(({ batch, readings, tastings }: BatchLog): Batc
   };
 });
 
-/** The SRM range that fills a batch's glass: its own colour, or else its style's. */
-export function colourOf({ srm, styleId }: Batch): readonly [number, number] | undefined {
+const GOLDEN = [3, 8] as const;
+
+/** The SRM range that fills a batch's glass: its own colour, or else its style's, or else gold. */
+export function colourOf({ srm, styleId }: Batch): readonly [number, number] {
   if (srm !== null) return [srm * 0.75, srm * 1.25];
   const style = styleLibrary().find(styleId);
-  return style && [style.srmMin, style.srmMax];
+  return style ? [style.srmMin, style.srmMax] : GOLDEN;
 }

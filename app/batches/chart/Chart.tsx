@@ -20,9 +20,6 @@ import { ChartGestures } from './ChartGestures';
 import { layersOf } from './layers';
 import { Tooltip } from './Tooltip';
 
-/** How far beside a point a touch may land and still pick it. */
-const TOUCH_REACH = 32;
-
 interface Props {
   log: BatchLog;
   data: ChartData;
@@ -55,7 +52,7 @@ export function Chart({ log, data, view, onView }: Props): ReactNode {
   };
 
   function touch(x: number, y: number): void {
-    const id = log.readings[nearestPoint(data.gravity, frame, { x, y }, TOUCH_REACH) ?? -1]?.id;
+    const id = log.readings[nearestPoint(data.gravity, frame, { x, y }) ?? -1]?.id;
     setTouchedId((before) => (before === id ? undefined : id));
   }
 

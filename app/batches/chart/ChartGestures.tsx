@@ -37,6 +37,7 @@ export function ChartGestures({
   onSettle,
 }: Props): ReactNode {
   const live = useSharedValue(view);
+  const focus = useSharedValue(0.5);
   const running = useSharedValue(0);
   const [from, to] = view;
   useEffect(() => live.set([from, to]), [from, live, to]);
@@ -55,10 +56,15 @@ export function ChartGestures({
 
   const pinch = Gesture.Pinch()
     .withTestId('chart-pinch')
-    .onStart(start)
-    .onChange(({ scaleChange, focalX }) => {
+    // Not the event's focalX, which a browser measures from the page and a phone from the view.
+    .onTouchesDown(({ allTouches }) => {
       'worklet';
-      live.set(zoomed(live.get(), scaleChange, focalX / width, whole));
+      focus.set(allTouches.reduce((sum, { x }) => sum + x, 0) / allTouches.length / width);
+    })
+    .onStart(start)
+    .onChange(({ scaleChange }) => {
+      'worklet';
+      live.set(zoomed(live.get(), scaleChange, focus.get(), whole));
     })
     .onEnd(end);
 
