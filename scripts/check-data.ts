@@ -1,10 +1,16 @@
 // Fails the build when a bundled data file breaks its schema or links to a missing record.
 import { hopLibrary } from '@/libs/catalogue/hops';
 import type { Library } from '@/libs/catalogue/library';
+import { maltLibrary } from '@/libs/catalogue/malts';
 import { styleLibrary } from '@/libs/catalogue/styles';
 import { yeastLibrary } from '@/libs/catalogue/yeasts';
 
-const libraries = { styles: styleLibrary(), hops: hopLibrary(), yeasts: yeastLibrary() };
+const libraries = {
+  styles: styleLibrary(),
+  hops: hopLibrary(),
+  yeasts: yeastLibrary(),
+  malts: maltLibrary(),
+};
 const { styles, hops, yeasts } = libraries;
 
 function deadLinks(from: string, ids: string[], library: Library<unknown>): string[] {

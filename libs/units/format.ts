@@ -28,6 +28,11 @@ export function format(quantity: Quantity, base: number | null, units: Units): s
   return withSymbol(formatDigits(quantity, base, units), unitOf(quantity, units));
 }
 
+/** A stored value in a given unit, whatever the current one is. Not for Brix, which needs a factor. */
+export function formatIn(unit: Exclude<Unit, 'brix'>, base: number, decimals?: number): string {
+  return withSymbol(formatAmount(UNITS[unit].fromBase(base, 1), unit, decimals), unit);
+}
+
 /** "18–26 °C", or one figure where both ends show the same. */
 export function formatRange(quantity: Quantity, min: number, max: number, units: Units): string {
   const low = formatDigits(quantity, min, units);

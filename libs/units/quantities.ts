@@ -29,7 +29,7 @@ function always(unit: Unit): QuantityDefinition {
 }
 
 const MASSES = ['kg', 'lb', 'g', 'oz'] as const;
-const VOLUMES = ['l', 'gal', 'ml', 'floz'] as const;
+const VOLUMES = ['l', 'gal', 'qt', 'ml', 'floz'] as const;
 
 const QUANTITIES = {
   gravity: { accepts: GRAVITY_UNITS, shownIn: (u) => u.gravityUnit },
@@ -47,7 +47,15 @@ const QUANTITIES = {
   attenuation: always('wholePercent'),
   percent: always('percent'),
   srm: always('srm'),
+  ebc: always('ebc'),
+  grainColour: always('lovibond'),
   ibu: always('ibu'),
+  extractYield: always('ppg'),
+  boilTime: always('minutes'),
+  co2: always('co2'),
+  energy: always('kcal'),
+  cells: always('billion'),
+  pitchRate: always('pitchRate'),
   factor: always('factor'),
 } satisfies Record<string, QuantityDefinition>;
 

@@ -49,6 +49,7 @@ const TABLE = {
   },
   l: scaled('L', 2, 1, ['litre', 'litres', 'liter', 'liters', 'ltr']),
   gal: scaled('gal', 2, LITRES_PER_GALLON, ['gallon', 'gallons', 'gals', 'usgal']),
+  qt: scaled('qt', 1, LITRES_PER_GALLON / 4, ['qts', 'quart', 'quarts']),
   ml: scaled('mL', 0, 0.001),
   floz: scaled('fl oz', 1, LITRES_PER_GALLON / 128, ['oz']),
   kg: scaled('kg', 3, 1, ['kgs', 'kilo', 'kilos']),
@@ -63,7 +64,15 @@ const TABLE = {
   wholePercent: scaled('%', 0),
   percent: scaled('%', 1),
   srm: scaled('SRM', 0),
+  ebc: scaled('EBC', 0),
+  lovibond: scaled('°L', 1, 1, ['lovibond']),
   ibu: scaled('IBU', 0),
+  ppg: scaled('PPG', 1),
+  minutes: scaled('min', 0, 1, ['mins', 'minute', 'minutes']),
+  co2: scaled('vol', 2, 1, ['vols', 'volumes']),
+  kcal: scaled('kcal', 0),
+  billion: scaled('billion', 0, 1, ['b', 'bn']),
+  pitchRate: scaled('million/mL/°P', 2, 1, ['million']),
   factor: scaled('', 3),
 } satisfies Record<string, UnitDefinition>;
 
