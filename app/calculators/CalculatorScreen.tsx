@@ -63,7 +63,6 @@ function CalculatorPage({ calculator }: { calculator: Calculator }): ReactNode {
     >
       <Results
         results={results}
-        even={calculator.converts}
         warning={notice?.tone === 'warning'}
         prompt={nextStep(calculator, form.values, form.errors)}
       />

@@ -111,9 +111,8 @@ interface Declaration<Of extends Inputs, ResultName extends string> {
   /** The quantities that the unit pill names. */
   shows: readonly Quantity[];
   inputs: Of;
-  /** One to three. The first is the headline, unless they are all one value in several scales. */
+  /** One to three. The first is the headline. */
   results: Record<ResultName, Result>;
-  converts?: true;
   compute: (
     inputs: { [Name in keyof Of]: Meaning<Of[Name]> },
     units: Units,

@@ -20,6 +20,8 @@ interface Props {
 }
 
 const NO_ERRORS: FieldErrors = {};
+/** A long list opens with these, and the rest follow once they are on screen. */
+const ROWS_IN_VIEW = 4;
 
 /** Any number of grains or hop additions. A keystroke draws only the row that it changes. */
 export function IngredientRows({ name, list, form }: Props): ReactNode {
@@ -30,6 +32,7 @@ export function IngredientRows({ name, list, form }: Props): ReactNode {
   });
   // The volume changes every row's share, and the result shouldn't wait for that.
   const shares = useDeferredValue(form.output?.shares);
+  const drawn = useDeferredValue(Infinity, ROWS_IN_VIEW);
   const wrongPaths = Object.keys(errors);
 
   function add(row: Ingredient): void {
@@ -42,7 +45,7 @@ export function IngredientRows({ name, list, form }: Props): ReactNode {
       title={list.label}
       aside={fields.length > 0 ? counted(fields.length, list.noun) : undefined}
     >
-      {fields.map((row, index) => (
+      {fields.slice(0, drawn).map((row, index) => (
         <IngredientRow
           key={row.id}
           listName={name}

@@ -13,7 +13,6 @@ const KINDS = {
   headline: { size: 40, line: 48, padding: SPACE.md, noted: true, accent: 'primary' },
   second: { size: 26, line: 48, padding: SPACE.md, noted: true, accent: 'text' },
   stacked: { size: 18, line: 24, padding: 6, noted: false, accent: 'text' },
-  even: { size: 32, line: 40, padding: SPACE.md, noted: false, accent: 'primary' },
 } as const;
 
 /** The chips never scroll away, so large text may take only so much of the screen. */
@@ -21,9 +20,7 @@ const MAX_SCALE = 1.3;
 /** A tabular digit's width, and a unit's size, against the figure's font size. */
 const DIGIT_WIDTH = 0.64;
 const UNIT_SIZE = 0.65;
-/** Even chips all leave room for "12.9 °Bx", so that their figures are one size. */
-const EVEN_LENGTH = 6.6;
-const GLASS = { height: 68, room: 48 };
+const GLASS = { height: 68, room: 58 };
 
 interface Props extends ShownResult {
   kind: keyof typeof KINDS;
@@ -52,10 +49,7 @@ export function ResultChip({
   const unit = kind === 'stacked' ? '' : text.replace(/^\S+/, '');
   const digits = text.slice(0, text.length - unit.length);
   const room = width - 2 * SPACE.md - (withGlass ? GLASS.room : 0);
-  const length = Math.max(
-    digits.length + unit.length * UNIT_SIZE,
-    kind === 'even' ? EVEN_LENGTH : 0,
-  );
+  const length = digits.length + unit.length * UNIT_SIZE;
   const fontSize = Math.min(size * scale, room / (DIGIT_WIDTH * length));
 
   return (
@@ -63,8 +57,14 @@ export function ResultChip({
       accessible
       style={[styles.chip, { width, paddingVertical: padding, backgroundColor: colors[ground] }]}
     >
-      <Stack fill>
-        <Text variant="caption" color={ink} maxFontSizeMultiplier={MAX_SCALE}>
+      <Stack fill style={styles.lines}>
+        <Text
+          variant="caption"
+          color={ink}
+          numberOfLines={kind === 'second' ? 2 : 1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_SCALE}
+        >
           {label}
         </Text>
         <Text
@@ -115,5 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.card,
   },
+  lines: { justifyContent: 'space-between' },
   glass: { justifyContent: 'center' },
 });

@@ -10,8 +10,6 @@ import { ResultChip } from './ResultChip';
 
 interface Props {
   results: ShownResult[];
-  /** Gives every result the same weight, in place of a headline. */
-  even?: boolean;
   warning: boolean;
   /** Says what is needed while there is no answer. */
   prompt: string | undefined;
@@ -20,7 +18,7 @@ interface Props {
 const HEADLINE_SHARE = 0.57;
 
 /** The chips above the inputs. They keep their size with or without an answer, so nothing jumps. */
-export function Results({ results, even, warning, prompt }: Props): ReactNode {
+export function Results({ results, warning, prompt }: Props): ReactNode {
   const room = useContentWidth() + SPACE.sm;
   const widthOf = (share: number): number => room * share - SPACE.sm;
   const [headline, ...others] = results;
@@ -28,37 +26,24 @@ export function Results({ results, even, warning, prompt }: Props): ReactNode {
 
   return (
     <Row stretch role="status" aria-live="polite" style={styles.panel}>
-      {even ? (
-        results.map((result) => (
-          <ResultChip
-            key={result.name}
-            {...result}
-            kind="even"
-            width={widthOf(1 / results.length)}
-          />
-        ))
-      ) : (
-        <>
-          <ResultChip
-            {...headline}
-            note={headline.note ?? prompt}
-            kind="headline"
-            warning={warning}
-            width={widthOf(others.length > 0 ? HEADLINE_SHARE : 1)}
-          />
-          {others.length > 0 && (
-            <Stack gap="sm">
-              {others.map((result) => (
-                <ResultChip
-                  key={result.name}
-                  {...result}
-                  kind={others.length > 1 ? 'stacked' : 'second'}
-                  width={widthOf(1 - HEADLINE_SHARE)}
-                />
-              ))}
-            </Stack>
-          )}
-        </>
+      <ResultChip
+        {...headline}
+        note={headline.note ?? prompt}
+        kind="headline"
+        warning={warning}
+        width={widthOf(others.length > 0 ? HEADLINE_SHARE : 1)}
+      />
+      {others.length > 0 && (
+        <Stack gap="sm">
+          {others.map((result) => (
+            <ResultChip
+              key={result.name}
+              {...result}
+              kind={others.length > 1 ? 'stacked' : 'second'}
+              width={widthOf(1 - HEADLINE_SHARE)}
+            />
+          ))}
+        </Stack>
       )}
     </Row>
   );

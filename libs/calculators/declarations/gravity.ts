@@ -11,9 +11,8 @@ export const gravityCalculator = declareCalculator({
   icon: 'swap-horizontal',
   shows: ['gravity'],
   inputs: { sg: number('Gravity', GRAVITY, { choosesScale: true }) },
-  converts: true,
   results: {
-    sg: { label: 'SG', quantity: 'gravity' },
+    sg: { label: 'SG', quantity: 'gravity', note: 'specific gravity' },
     plato: { label: 'Plato', quantity: 'gravity' },
     brix: { label: 'Brix', quantity: 'gravity' },
   },

@@ -64,7 +64,10 @@ export const primingCalculator = declareCalculator({
         perBottle:
           bottleKg === null
             ? null
-            : { value: bottleKg, text: dotted(ounces(bottleKg), formatIn('g', bottleKg)) },
+            : {
+                value: bottleKg,
+                label: ounces(bottleKg) ? dotted('Bottle', formatIn('g', bottleKg)) : undefined,
+              },
       },
       notice: risky && {
         tone: 'warning',

@@ -10,7 +10,6 @@ export const temperatureCalculator = declareCalculator({
   icon: 'thermometer',
   shows: ['temperature'],
   inputs: { tempC: number('Temperature', TEMPERATURE, { choosesScale: true }) },
-  converts: true,
   results: {
     c: { label: 'Celsius', quantity: 'temperature' },
     f: { label: 'Fahrenheit', quantity: 'temperature' },

@@ -111,7 +111,7 @@ test('dilution adds water to strong wort and boils down weak wort', () => {
 test('priming sugar in ounces shows grams as well', () => {
   expect(run('priming', { litres: '20 L', peakC: '68' }, US)).toMatchObject({
     label: 'Dextrose · 123 g',
-    texts: ['4.34 oz', '0.86 vol', '0.08 oz · 2.2 g'],
+    texts: ['4.34 oz', '0.86 vol', '0.08 oz'],
   });
 });
 
