@@ -4,13 +4,17 @@ const PUNCTUATION = /[\s!-/:-@[-`{-~\u00a0-\u00bf\u2000-\u206f]+/;
 
 /** The words of a text, in lower case and without accents or punctuation. */
 export function foldWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[ßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .split(PUNCTUATION)
-    .filter(Boolean);
+  return (
+    text
+      .toLowerCase()
+      // Hop names are often pasted with a trade mark, which would decompose into "TM".
+      .replace(/™/g, '')
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f'’]/g, '')
+      .replace(/[ßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+      .split(PUNCTUATION)
+      .filter(Boolean)
+  );
 }
 
 /** The German way to write an umlaut without one: "Koelsch", "Maerzen". */

@@ -104,7 +104,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.background,
     boxShadow: `0 12px 14px -10px ${colors.shadow}`,
   },
-  facets: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+  facets: { gap: SPACE.gutter, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
   dock: { padding: SPACE.gutter, paddingTop: SPACE.md },
   reset: { paddingHorizontal: SPACE.lg },
   show: { flex: 1 },

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RangeSlider } from '@/components/controls/slider/RangeSlider';
+import { AfterFirstPaint } from '@/components/layout/AfterFirstPaint';
 import { Row, Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/text/Text';
 import { describeSpan } from '@/libs/catalogue/filter-text';
@@ -11,6 +13,7 @@ import { capitalised } from '@/libs/text/words';
 import { formatAmount, withSymbol } from '@/libs/units/format';
 import { unitOf } from '@/libs/units/quantities';
 import { useUnits } from '@/providers/display';
+import { SIZE } from '@/theme/space';
 
 import { FacetLabel } from './FacetLabel';
 
@@ -46,15 +49,22 @@ export function RangeFilter<Item>({
           {capitalised(describeSpan(facet.quantity, preview, units))}
         </Text>
       </Row>
-      <RangeSlider
-        label={facet.label}
-        scale={scale}
-        thumbs={thumbsOf(span, facet, scale, units)}
-        spoken={(amount) => withSymbol(formatAmount(amount, unit), unit)}
-        colours={unit === 'srm' ? BEER_COLOURS : undefined}
-        onSlide={(thumbs) => onPreview(spanAt(thumbs, span, facet, scale, units))}
-        onChange={(thumbs) => onChange(spanAt(thumbs, span, facet, scale, units))}
-      />
+      {/* The first slider loads the animation library, which the panel shouldn't wait for. */}
+      <View style={styles.slider}>
+        <AfterFirstPaint>
+          <RangeSlider
+            label={facet.label}
+            scale={scale}
+            thumbs={thumbsOf(span, facet, scale, units)}
+            spoken={(amount) => withSymbol(formatAmount(amount, unit), unit)}
+            colours={unit === 'srm' ? BEER_COLOURS : undefined}
+            onSlide={(thumbs) => onPreview(spanAt(thumbs, span, facet, scale, units))}
+            onChange={(thumbs) => onChange(spanAt(thumbs, span, facet, scale, units))}
+          />
+        </AfterFirstPaint>
+      </View>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ slider: { height: SIZE.touch } });
