@@ -21,7 +21,7 @@ const INKS: Record<OilShare['oil'], ColorRole> = {
   other: 'fieldEdge',
 };
 
-const RING = { size: 124, stroke: 14, gap: 2 };
+const RING = { size: 124, stroke: 14, gap: 2, maxScale: 2 };
 const CENTRE = RING.size / 2;
 const RING_RADIUS = CENTRE - RING.stroke / 2;
 const ROUND = 2 * Math.PI * RING_RADIUS;
@@ -32,6 +32,7 @@ const LEGEND_WIDTH = 160;
 export function OilProfile({ hop }: { hop: Hop }): ReactNode {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  const size = RING.size * Math.min(fontScale, RING.maxScale);
   const shares = oilShares(hop);
   const total = formatAmount(hop.totalOil, 'ml', 1);
   return (
@@ -40,9 +41,14 @@ export function OilProfile({ hop }: { hop: Hop }): ReactNode {
         role="img"
         accessible
         aria-label={`Total oil ${total} mL per 100 g`}
-        style={styles.ring}
+        style={[styles.ring, { width: size, height: size }]}
       >
-        <Svg width={RING.size} height={RING.size} style={StyleSheet.absoluteFill}>
+        <Svg
+          width={size}
+          height={size}
+          viewBox={`0 0 ${RING.size} ${RING.size}`}
+          style={StyleSheet.absoluteFill}
+        >
           {shares.map(({ oil, percent, after }) => (
             <Circle
               key={oil}
@@ -57,13 +63,13 @@ export function OilProfile({ hop }: { hop: Hop }): ReactNode {
             />
           ))}
         </Svg>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={RING.maxScale}>
           Total oil
         </Text>
-        <Text variant="figureLarge" maxFontSizeMultiplier={1.2}>
+        <Text variant="figureLarge" maxFontSizeMultiplier={RING.maxScale}>
           {total}
         </Text>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={RING.maxScale}>
           mL/100 g
         </Text>
       </View>
@@ -89,7 +95,7 @@ export function OilProfile({ hop }: { hop: Hop }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
-  ring: { width: RING.size, height: RING.size, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   legend: { flexGrow: 1, flexShrink: 1 },
   key: { width: 6, height: 28, borderRadius: RADIUS.pill },
 });
