@@ -25,7 +25,7 @@ export interface NumberInput {
 }
 
 /** Starts on its first choice. */
-export interface ChoiceInput {
+interface ChoiceInput {
   kind: 'choice';
   label: string;
   /** Labels by value. */

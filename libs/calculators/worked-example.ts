@@ -15,7 +15,7 @@ import {
   type Values,
 } from './values';
 
-export interface ExampleLine {
+interface ExampleLine {
   label: string;
   text: string;
 }
