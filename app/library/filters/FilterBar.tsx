@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/chips/Chip';
 import { Picker } from '@/components/controls/Picker';
+import { AfterFirstPaint } from '@/components/layout/AfterFirstPaint';
 import { Text } from '@/components/text/Text';
 import type { ActiveFilter } from '@/libs/catalogue/filter-text';
 import {
@@ -74,10 +75,13 @@ function Suggestions<Item>(props: ChoiceProps<Item>): ReactNode {
   const chosen = chosenIn(filters, facet);
   const values = valuesAmong(items, facet).filter((value) => !chosen.includes(value));
   if (facet.control === 'picker' && values.length > 0) {
+    // The first picker loads the dropdown library, which the list shouldn't wait for.
     return (
-      <Picker {...pickerFor(props)}>
-        {(open) => <Chip icon="format-list-bulleted" label={facet.label} onPress={open} />}
-      </Picker>
+      <AfterFirstPaint>
+        <Picker {...pickerFor(props)}>
+          {(open) => <Chip icon="format-list-bulleted" label={facet.label} onPress={open} />}
+        </Picker>
+      </AfterFirstPaint>
     );
   }
   return values.map((value) => (

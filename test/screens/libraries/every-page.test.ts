@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/use-open';
 import hops from '@/assets/data/hops.json';
@@ -12,6 +13,9 @@ const textsIn = (node): string[] =>
   typeof node === 'string' ? [node] : node.children.flatMap(textsIn);
 const namesOf = (ids: string[], records) =>
   ids.map((id) => records.find((record) => record.id === id)?.name);
+
+/** The pages have no code of their own for either platform, so iOS and Android take half each. */
+const isThisPlatformsShare = (_, index: number) => index % 2 === (Platform.OS === 'ios' ? 0 : 1);
 
 test.each([
   {
@@ -45,7 +49,7 @@ test.each([
   await launch(`/${path}/${records[0].id}`);
   const page = screen.UNSAFE_getByType(ScrollBody);
 
-  for (const record of records) {
+  for (const record of records.filter(isThisPlatformsShare)) {
     // One open page is pointed at each record in turn, which is far quicker than opening them all.
     await act(async () => navigationRef.setParams({ id: record.id }));
     const texts = textsIn(page);
