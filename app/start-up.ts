@@ -10,6 +10,8 @@ import { openServices, type Services } from '@/services/services';
 import { createSqliteRepository } from '@/services/sqlite/sqlite-repository';
 import { FONTS } from '@/theme/type';
 
+export { settleIn } from '@/services/services';
+
 /** All that must happen before the first screen is drawn. It never rejects. */
 export async function startUp(messages: Messages): Promise<Services> {
   const opening = openServices(createSqliteRepository());
@@ -26,12 +28,4 @@ export async function startUp(messages: Messages): Promise<Services> {
   const batch = services.journal.state.get().batches.find(({ id }) => id === batchId);
   if (batch) messages.toast({ text: `Your last photo was added to ${batch.name}.` });
   return services;
-}
-
-/** What can wait until the first screen is up. */
-export async function settleIn({ journal, userFiles }: Services): Promise<void> {
-  await journal.loadAllLogs();
-  // A sweep that fails has removed nothing, and the next start tries again.
-  if (!journal.state.get().failure) await journal.sweepPhotoFiles().catch(() => undefined);
-  await userFiles.tidy().catch(() => undefined);
 }

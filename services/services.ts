@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import { defaultSettings } from '@/libs/records/settings';
 
-import { userFiles } from './files/user-files';
+import { createUserFiles } from './files/user-files';
 import type { UserFiles } from './files/user-files.types';
 import { createJournal, type Journal } from './journal/journal';
 import { photoFiles } from './photos/photo-files';
@@ -35,8 +35,16 @@ export async function openServices(repository: Repository): Promise<Services> {
     journal,
     photoFiles,
     photoPicker,
-    userFiles,
+    userFiles: createUserFiles(),
     groupMark: digitGroupingSeparator ?? ',',
     decimalMark: decimalSeparator ?? '.',
   };
+}
+
+/** What can wait until the first screen is up. */
+export async function settleIn({ journal, userFiles }: Services): Promise<void> {
+  await journal.loadAllLogs();
+  // A sweep that fails has removed nothing, and the next start tries again.
+  if (!journal.state.get().failure) await journal.sweepPhotoFiles().catch(() => undefined);
+  await userFiles.tidy().catch(() => undefined);
 }

@@ -6,7 +6,7 @@ import { ChoiceRow } from '@/components/controls/ChoiceRow';
 import { Segmented, type Choice } from '@/components/controls/Segmented';
 import { Row, Stack } from '@/components/layout/Stack';
 import { Sheet } from '@/components/overlays/Sheet';
-import { TABS, type Settings } from '@/libs/records/settings';
+import { TABS, type Settings, type Tab } from '@/libs/records/settings';
 import { useSetting, useUpdateSettings } from '@/providers/settings';
 import { SPACE } from '@/theme/space';
 
@@ -19,6 +19,14 @@ const THEMES: readonly Required<Choice<Settings['theme']>>[] = [
   { value: 'dark', label: 'Dark', caption: 'Always dark' },
 ];
 
+const TAB_CAPTIONS: Record<Tab, string> = {
+  styles: 'Targets to brew to',
+  ingredients: 'Hops and yeasts',
+  calculators: 'The sums for brew day',
+  batches: 'Your journal',
+  settings: 'Units and backups',
+};
+
 export function Appearance(): ReactNode {
   const theme = useSetting('theme');
   const startTab = useSetting('startTab');
@@ -28,7 +36,7 @@ export function Appearance(): ReactNode {
     <Stack>
       <Row wrap style={styles.theme}>
         <View style={styles.name}>
-          <SettingRow icon="theme-light-dark" label="Theme" caption={caption} />
+          <SettingRow icon="circle-half-full" label="Theme" caption={caption} />
         </View>
         <View style={styles.control}>
           <Segmented
@@ -51,6 +59,7 @@ export function Appearance(): ReactNode {
                 <ChoiceRow
                   key={tab}
                   label={FIRST_SCREENS[tab]}
+                  caption={TAB_CAPTIONS[tab]}
                   chosen={tab === startTab}
                   onPress={() => {
                     update({ startTab: tab });

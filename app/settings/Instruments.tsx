@@ -21,7 +21,7 @@ export function Instruments(): ReactNode {
       <SheetRow
         icon="eyedropper"
         label="Brix factor"
-        caption="Refractometer wort correction"
+        caption="For your refractometer"
         value={format('factor', units.brixWCF, units)}
         sheet={(close) => (
           <InstrumentSheet
@@ -36,7 +36,7 @@ export function Instruments(): ReactNode {
       <SheetRow
         icon="thermometer-check"
         label="Calibration temperature"
-        caption="Printed on your hydrometer"
+        caption="For your hydrometer"
         value={degrees(calibTempC)}
         sheet={(close) => (
           <InstrumentSheet

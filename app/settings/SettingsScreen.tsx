@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactNode {
             <SettingRow
               icon="information-outline"
               label="About Gylebook"
-              caption="Version, privacy, credits and licences"
+              caption="Version, privacy and credits"
               onPress={() => open('About')}
             />
           </Section>

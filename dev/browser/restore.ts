@@ -12,3 +12,14 @@ export async function restoreBackup(page: Page, file: string): Promise<void> {
   await text(page, 'Backup restored').waitFor(LARGE_JOURNAL);
   await tap(page, 'Done', 'Batches');
 }
+
+/** Makes a backup through Settings, where it ends. Resolves to the downloaded file's path. */
+export async function downloadBackup(page: Page): Promise<string> {
+  await tap(page, 'Settings', /^Back up to a file/);
+  const [download] = await Promise.all([
+    page.waitForEvent('download', LARGE_JOURNAL),
+    tap(page, 'Save backup'),
+  ]);
+  await tap(page, 'Done');
+  return download.path();
+}

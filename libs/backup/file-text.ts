@@ -11,9 +11,9 @@ export function formatBytes(bytes: number): string {
   return `${roundTo(amount, size > 0 && amount < 100 ? 1 : 0)}\u00a0${SIZES[size]}`;
 }
 
-/** "gylebook-backup-2027-01-07-081005": safe in any folder, and never an earlier file's name. */
+/** "journal-2027-01-07-081005": safe in any folder, and never an earlier file's name. */
 export function fileName(subject: string, moment: Instant): string {
   const words = subject.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
   const stamp = wallClock(moment).replace('T', '-').replace(':', '') + moment.slice(17, 19);
-  return `gylebook ${words.slice(0, LONGEST_SUBJECT)} ${stamp}`.toLowerCase().replace(/\W+/g, '-');
+  return `${words.slice(0, LONGEST_SUBJECT)} ${stamp}`.toLowerCase().replace(/\W+/g, '-');
 }

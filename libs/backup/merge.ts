@@ -2,7 +2,15 @@ import { followOriginalGravity } from '@/libs/fermentation/corrections';
 import { byTime } from '@/libs/records/batch-log';
 import { newPhotoPath, type Photo } from '@/libs/records/photo';
 
-import { countEach, groupByBatch, KINDS, type Counts, type Records } from './records';
+import {
+  countEach,
+  groupByBatch,
+  KINDS,
+  notAmong,
+  type Counts,
+  type Records,
+  type Stamped,
+} from './records';
 
 /** One side of a merge. */
 export interface Side extends Records {
@@ -25,11 +33,6 @@ export interface MergePlan {
   lostPictures: number;
   /** Records of the backup whose batch neither side has. They can't be stored. */
   strays: number;
-}
-
-interface Stamped {
-  id: string;
-  updatedAt: string;
 }
 
 interface Merged<Item> {
@@ -117,9 +120,4 @@ function placePictures(
     mendedPictures: copy.filter(({ id }) => ownPaths.has(id)).length,
     lostPictures: lost.length,
   };
-}
-
-function notAmong<Item>(stored: readonly Item[], wanted: readonly Item[]): Item[] {
-  const unchanged = new Set(stored);
-  return wanted.filter((record) => !unchanged.has(record));
 }

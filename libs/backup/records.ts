@@ -4,6 +4,11 @@ import type { BatchLog } from '@/libs/records/batch-log';
 export const KINDS = ['batches', 'readings', 'photos', 'tastings'] as const;
 export type Kind = (typeof KINDS)[number];
 
+export interface Stamped {
+  id: string;
+  updatedAt: string;
+}
+
 /** The records of any number of batches, by kind. */
 export interface Records extends Omit<BatchLog, 'batch'> {
   batches: readonly Batch[];
@@ -47,4 +52,10 @@ export function groupByBatch<Child extends { batchId: string }>(
     else groups.set(child.batchId, [child]);
   }
   return groups;
+}
+
+/** Records are immutable, so one that is not the stored object itself is new or changed. */
+export function notAmong<Item>(stored: readonly Item[], wanted: readonly Item[]): Item[] {
+  const unchanged = new Set(stored);
+  return wanted.filter((record) => !unchanged.has(record));
 }

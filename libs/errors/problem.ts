@@ -7,6 +7,13 @@ export class StorageFullError extends Problem {
   }
 }
 
+/** Nothing is wrong with the journal: another browser tab has it. */
+export class OpenElsewhereError extends Problem {
+  constructor() {
+    super('Gylebook is open in another tab. Close that tab, then try again.');
+  }
+}
+
 /** How SQLite, Android, iOS and browsers each say that the disk is full. */
 const OUT_OF_SPACE =
   /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space|QuotaExceeded/i;

@@ -41,7 +41,7 @@ export function saveBackup(
   const { journal, settings, photoFiles, userFiles } = services;
   return save(services, async (destination) => {
     const createdAt = now();
-    const name = `${fileName('backup', createdAt)}.gylebook`;
+    const name = `${fileName('journal', createdAt)}.gylebook`;
     // Records are read through the open connection, so those in the write-ahead log are included.
     const saved = await journal.withRecords((records) =>
       destination.saveDatabase(name, async (db) => {
@@ -80,7 +80,7 @@ export function saveReadingsCsv(
 
 export function saveJournalFiles(services: Services): Promise<SavedFile | null> {
   return save(services, async (destination) => {
-    const name = fileName('journal', now());
+    const name = fileName('gylebook files', now());
     await destination.saveJournalFiles(name);
     return { name, gaps: [] };
   });

@@ -13,12 +13,10 @@ import type { Destination, PickedFile, UserFiles } from './user-files.types';
 
 const LARGEST_BACKUP = 16e9;
 const WORK_PREFIX = 'transfer-';
-const madeThisRun = new Set<string>();
 
-function newWorkFolder(): Directory {
-  const folder = new Directory(Paths.cache, WORK_PREFIX + newId());
+function newWorkFolder(run: string): Directory {
+  const folder = new Directory(Paths.cache, run + newId());
   folder.create();
-  madeThisRun.add(folder.name);
   return folder;
 }
 
@@ -30,12 +28,12 @@ function remove(folder: Directory | File): void {
   }
 }
 
-function destinationIn(chosen: Directory): Destination {
+function destinationIn(chosen: Directory, run: string): Destination {
   async function deliver<Result>(
     name: string,
     make: (work: Directory) => Promise<Result>,
   ): Promise<Result> {
-    const work = newWorkFolder();
+    const work = newWorkFolder(run);
     try {
       const result = await make(work);
       // Into the folder: on Android a copy onto a file deletes that document before writing to it.
@@ -62,9 +60,9 @@ function destinationIn(chosen: Directory): Destination {
   };
 }
 
-async function copyOf(original: File): Promise<PickedFile> {
+async function copyOf(original: File, run: string): Promise<PickedFile> {
   checkSize(original.size, LARGEST_BACKUP);
-  const work = newWorkFolder();
+  const work = newWorkFolder(run);
   const copy = new File(work, 'picked');
   await original.copy(copy).catch((error: unknown) => {
     remove(work);
@@ -85,26 +83,33 @@ async function copyOf(original: File): Promise<PickedFile> {
   };
 }
 
-export const userFiles: UserFiles = {
-  largestBackup: LARGEST_BACKUP,
-  whereFilesGo: 'You choose the folder.',
+export function createUserFiles(): UserFiles {
+  /** Starts the name of each of this run's work folders, which may still be in use. */
+  const run = WORK_PREFIX + newId();
+  return {
+    largestBackup: LARGEST_BACKUP,
+    whereFilesGo: 'You choose the folder.',
 
-  pickDestination: () =>
-    Directory.pickDirectoryAsync().then(destinationIn, (error: unknown) => {
-      // This picker rejects on a cancel, with a different code on each platform.
-      if (/cancelled/i.test(String(error))) return null;
-      throw error;
-    }),
+    pickDestination: () =>
+      Directory.pickDirectoryAsync().then(
+        (chosen) => destinationIn(chosen, run),
+        (error: unknown) => {
+          // This picker rejects on a cancel, with a different code on each platform.
+          if (/cancelled/i.test(String(error))) return null;
+          throw error;
+        },
+      ),
 
-  async pickFile() {
-    // Any type: neither platform knows a type for our extension.
-    const { result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-    return result && copyOf(result);
-  },
+    async pickFile() {
+      // Any type: neither platform knows a type for our extension.
+      const { result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+      return result && copyOf(result, run);
+    },
 
-  async tidy() {
-    for (const entry of Paths.cache.list()) {
-      if (entry.name.startsWith(WORK_PREFIX) && !madeThisRun.has(entry.name)) remove(entry);
-    }
-  },
-};
+    async tidy() {
+      for (const entry of Paths.cache.list()) {
+        if (entry.name.startsWith(WORK_PREFIX) && !entry.name.startsWith(run)) remove(entry);
+      }
+    },
+  };
+}

@@ -47,23 +47,27 @@ function chooseFile(): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
-export const userFiles: UserFiles = {
-  largestBackup: LARGEST_BACKUP,
-  whereFilesGo: 'It goes to your downloads.',
-  pickDestination: async () => downloads,
+export function createUserFiles(): UserFiles {
+  return {
+    largestBackup: LARGEST_BACKUP,
+    whereFilesGo: 'It goes to your downloads.',
+    pickDestination: async () => downloads,
 
-  async pickFile() {
-    const file = await chooseFile();
-    if (!file) return null;
-    checkSize(file.size, LARGEST_BACKUP);
-    const bytes = new Uint8Array(await file.arrayBuffer());
-    return {
-      size: bytes.length,
-      readStart: (length) => bytes.subarray(0, length),
-      openDatabase: () => deserializeDatabaseAsync(bytes, { useNewConnection: true }),
-      discard: () => undefined,
-    };
-  },
+    async pickFile() {
+      const file = await chooseFile();
+      if (!file) return null;
+      checkSize(file.size, LARGEST_BACKUP);
+      const bytes = new Uint8Array(await file.arrayBuffer());
+      // A SQLite tool may have marked the file as having a write-ahead log, which memory can't have.
+      bytes.fill(1, 18, 20);
+      return {
+        size: bytes.length,
+        readStart: (length) => bytes.subarray(0, length),
+        openDatabase: () => deserializeDatabaseAsync(bytes, { useNewConnection: true }),
+        discard: () => undefined,
+      };
+    },
 
-  tidy: async () => undefined,
-};
+    tidy: async () => undefined,
+  };
+}

@@ -1,4 +1,5 @@
-import { now } from '@/libs/dates/calendar';
+import { editTime } from '@/libs/backup/edit-time';
+import { notAmong, type Stamped } from '@/libs/backup/records';
 import { Problem } from '@/libs/errors/problem';
 import { followOriginalGravity } from '@/libs/fermentation/corrections';
 import { byDate, byTime, type BatchLog } from '@/libs/records/batch-log';
@@ -23,6 +24,12 @@ export async function changeLog(
   return before;
 }
 
+/** Limits hold only for adding. A batch that a restore took past one can still be edited. */
+export function needRoom(log: BatchLog, kind: 'readings' | 'photos'): void {
+  const problem = roomProblem(log, kind);
+  if (problem) throw new Problem(problem);
+}
+
 /**
  * The one way that a batch's records change. It stores what differs between two logs in one
  * transaction, which also ends the form's draft, and only then shows the result.
@@ -33,44 +40,50 @@ export async function commitLog(
   wanted: BatchLog,
   draftId?: string,
 ): Promise<void> {
-  for (const kind of ['readings', 'photos'] as const) {
-    const grows = before && wanted[kind].length > before[kind].length;
-    const problem = grows && roomProblem(before, kind);
-    if (problem) throw new Problem(problem);
-  }
+  const [batch = wanted.batch] = stamped(before && [before.batch], [wanted.batch]);
+  const photos = stamped(before?.photos, byTime(wanted.photos));
+  const tastings = stamped(before?.tastings, byDate(wanted.tastings));
+  // Following the OG comes after the stamps. It is no edit, and must not outrank one in a merge.
+  const readings = followOriginalGravity(batch, stamped(before?.readings, byTime(wanted.readings)));
 
-  const readings = followOriginalGravity(wanted.batch, byTime(wanted.readings));
   const after = await repository.transaction(async (tables): Promise<BatchLog> => {
     if (draftId !== undefined) await tables.drafts.delete(draftId);
-    const [batch = wanted.batch] = await storeChanges(tables.batches, before && [before.batch], [
-      wanted.batch,
-    ]);
+    if (batch !== before?.batch) await tables.batches.save(batch);
     return {
       batch,
       readings: await storeChanges(tables.readings, before?.readings, readings),
-      photos: await storeChanges(tables.photos, before?.photos, byTime(wanted.photos)),
-      tastings: await storeChanges(tables.tastings, before?.tastings, byDate(wanted.tastings)),
+      photos: await storeChanges(tables.photos, before?.photos, photos),
+      tastings: await storeChanges(tables.tastings, before?.tastings, tastings),
     };
   });
   state.set(withoutDraft(withLog(state.get(), after), draftId));
 }
 
-/** Saves each new or changed record with a fresh `updatedAt`, and deletes those that are gone. */
-async function storeChanges<Item extends { id: string; updatedAt: string }>(
+/** Gives each changed record a fresh `updatedAt`. */
+function stamped<Item extends Stamped>(
+  before: readonly Item[] = [],
+  wanted: readonly Item[],
+): Item[] {
+  const stored = new Map(before.map((record) => [record.id, record]));
+  return wanted.map((record) => {
+    const previous = stored.get(record.id);
+    // A new record has just been stamped, and one put back by Undo is as it was.
+    if (!previous || previous === record) return record;
+    return { ...record, updatedAt: editTime(previous.updatedAt) };
+  });
+}
+
+/** Saves each new or changed record, and deletes those that are gone. */
+async function storeChanges<Item extends Stamped>(
   table: Table<Item>,
   before: readonly Item[] = [],
   wanted: readonly Item[],
 ): Promise<readonly Item[]> {
-  const unchanged = new Set(before);
-  if (wanted.length === before.length && wanted.every((record) => unchanged.has(record)))
-    return before;
+  const changed = notAmong(before, wanted);
+  if (changed.length === 0 && wanted.length === before.length) return before;
 
   const kept = new Set(wanted.map(({ id }) => id));
   for (const { id } of before) if (!kept.has(id)) await table.delete(id);
-
-  const after = wanted.map((record) =>
-    unchanged.has(record) ? record : { ...record, updatedAt: now() },
-  );
-  for (const record of after) if (!unchanged.has(record)) await table.save(record);
-  return after;
+  await table.saveAll(changed);
+  return wanted;
 }

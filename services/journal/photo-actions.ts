@@ -4,7 +4,7 @@ import { withoutRecord } from '@/libs/records/batch-log';
 import { newId } from '@/libs/records/common';
 import { newPhotoPath, type Photo } from '@/libs/records/photo';
 
-import { changeLog } from './commit-log';
+import { changeLog, needRoom, type LogChange } from './commit-log';
 import type { JournalCore } from './journal-state';
 
 /**
@@ -31,9 +31,13 @@ export function photoActions(core: JournalCore): PhotoActions {
       inTurn(async () => {
         const fileUri = newPhotoPath();
         const photo = { id: newId(), batchId, fileUri, caption, takenAt: now(), updatedAt: now() };
+        const add: LogChange = (log) => {
+          needRoom(log, 'photos');
+          return { photos: [...log.photos, photo] };
+        };
         try {
           await photoFiles.store(temporaryUri, fileUri);
-          await changeLog(core, batchId, ({ photos }) => ({ photos: [...photos, photo] }), draftId);
+          await changeLog(core, batchId, add, draftId);
         } catch (error) {
           await removeFiles(core, [fileUri]);
           rethrowStorageError(error);

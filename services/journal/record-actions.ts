@@ -4,7 +4,7 @@ import type { ReadingOutput } from '@/libs/journal/reading-form';
 import { withoutRecord, withRecord } from '@/libs/records/batch-log';
 import type { TastingFields } from '@/libs/tasting/tasting-form';
 
-import { changeLog, commitLog, type LogChange } from './commit-log';
+import { changeLog, commitLog, needRoom, type LogChange } from './commit-log';
 import { withoutBatch, type JournalCore } from './journal-state';
 import { logOf } from './loading';
 import { removeFiles } from './photo-actions';
@@ -61,10 +61,14 @@ export function recordActions(core: JournalCore): RecordActions {
     saveReading: (key, { fields, measuredOg }, draftId) =>
       change(
         key.batchId,
-        ({ batch, readings }) => ({
-          batch: measuredOg === null ? batch : { ...batch, measuredOg },
-          readings: withRecord(readings, { ...fields, ...key, updatedAt: now() }),
-        }),
+        (log) => {
+          const readings = withRecord(log.readings, { ...fields, ...key, updatedAt: now() });
+          if (readings.length > log.readings.length) needRoom(log, 'readings');
+          return {
+            readings,
+            batch: measuredOg === null ? log.batch : { ...log.batch, measuredOg },
+          };
+        },
         draftId,
       ),
 

@@ -1,4 +1,4 @@
-import { Problem } from '@/libs/errors/problem';
+import { OpenElsewhereError } from '@/libs/errors/problem';
 
 /** Long enough for the page before a reload to let go. */
 const PATIENCE_MS = 1000;
@@ -13,6 +13,5 @@ export async function claimDatabase(): Promise<void> {
       .request('gylebook.database', { signal: AbortSignal.timeout(PATIENCE_MS) }, hold)
       .catch(() => resolve(false));
   });
-  if (!claimed)
-    throw new Problem('Gylebook is open in another tab. Close that tab, then try again.');
+  if (!claimed) throw new OpenElsewhereError();
 }

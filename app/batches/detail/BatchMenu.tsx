@@ -7,12 +7,17 @@ import type { BatchLog } from '@/libs/records/batch-log';
 import { counted } from '@/libs/text/words';
 import { useJournal } from '@/providers/journal';
 import { useMessages } from '@/providers/messages';
+import { useCsvExport } from '@/providers/transfers';
+
+/** iOS would present the folder picker on the fading dialog, and take it away with it. */
+const DIALOG_GONE_MS = 600;
 
 export function BatchMenu({ log }: { log: BatchLog }): ReactNode {
   const navigation = useNavigation();
   const open = useOpen();
   const journal = useJournal();
   const { ask, attempt } = useMessages();
+  const exportCsv = useCsvExport(log);
   const { batch, readings, photos, tastings } = log;
 
   async function remove(): Promise<void> {
@@ -29,10 +34,16 @@ export function BatchMenu({ log }: { log: BatchLog }): ReactNode {
 
   async function show(): Promise<void> {
     const status = batch.status === 'archived' ? 'packaged' : 'archived';
+    const csv = {
+      label: 'Export readings as CSV',
+      kind: 'tonal',
+      run: () => void setTimeout(exportCsv, DIALOG_GONE_MS),
+    } as const;
     const chosen = await ask({
       title: batch.name,
       actions: [
         { label: 'Brew again', kind: 'tonal', run: () => open('NewBatch', { again: batch.id }) },
+        ...(readings.length > 0 ? [csv] : []),
         {
           label: status === 'archived' ? 'Archive' : 'Take out of the archive',
           kind: 'tonal',

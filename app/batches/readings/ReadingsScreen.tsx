@@ -5,6 +5,7 @@ import { WithBatch } from '@/app/batches/shared/WithBatch';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { useOpen } from '@/app/navigation/use-open';
 import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { List } from '@/components/layout/List';
@@ -13,6 +14,7 @@ import { UnitPill } from '@/components/units/UnitPill';
 import { readingLines, type ReadingLine } from '@/libs/journal/reading-lines';
 import type { BatchLog } from '@/libs/records/batch-log';
 import { counted, dotted } from '@/libs/text/words';
+import { useCsvExport } from '@/providers/transfers';
 import { SPACE } from '@/theme/space';
 
 import { ReadingRow } from './ReadingRow';
@@ -25,6 +27,7 @@ export function ReadingsScreen({ route }: ScreenProps<'Readings'>): ReactNode {
 
 function AllReadings({ log }: { log: BatchLog }): ReactNode {
   const open = useOpen();
+  const exportCsv = useCsvExport(log);
   const { batch, readings } = log;
   const header = (
     <Header
@@ -32,6 +35,9 @@ function AllReadings({ log }: { log: BatchLog }): ReactNode {
       title="Readings"
       subtitle={dotted(counted(readings.length, 'reading'), batch.name)}
     >
+      {readings.length > 0 && (
+        <IconButton icon="table-arrow-right" label="Export readings as CSV" onPress={exportCsv} />
+      )}
       <UnitPill />
     </Header>
   );

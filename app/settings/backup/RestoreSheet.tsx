@@ -78,7 +78,7 @@ function HowItWorks(): ReactNode {
       <SettingRow
         icon="call-merge"
         label="Merge it with your journal"
-        caption="The newer edit wins, and nothing is deleted"
+        caption="Newer edits win. Nothing is deleted"
       />
     </Stack>
   );
