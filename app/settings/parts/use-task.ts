@@ -5,6 +5,9 @@ import type { OnProgress } from '@/providers/transfers';
 
 export type Progress = Parameters<OnProgress>[0];
 
+/** Drawing the bar for every photo would take longer than copying the photos. */
+const REDRAW_EVERY_MS = 250;
+
 interface Task {
   /** Null unless it is running. */
   progress: Progress | null;
@@ -24,7 +27,13 @@ export function useTask(): Task {
     running.current = true;
     setFailure(null);
     setProgress({ done: 0, of: 0 });
-    void work(setProgress)
+    let drawnAt = 0;
+    const report: OnProgress = (latest) => {
+      if (latest.done < latest.of && Date.now() - drawnAt < REDRAW_EVERY_MS) return;
+      drawnAt = Date.now();
+      setProgress(latest);
+    };
+    void work(report)
       .catch((error: unknown) => setFailure(explain(error, otherwise)))
       .finally(() => {
         running.current = false;
