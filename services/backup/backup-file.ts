@@ -9,6 +9,7 @@ import { instant } from '@/libs/records/common';
 import type { Photo } from '@/libs/records/photo';
 import { readRecords, saveRecords } from '@/services/all-records';
 import { migrate } from '@/services/sqlite/migrations';
+import { selectBlob } from '@/services/sqlite/select-blob';
 import { inTransaction, query, type Database } from '@/services/sqlite/sql';
 import { tablesIn } from '@/services/sqlite/tables';
 
@@ -77,10 +78,7 @@ export async function readBackup(db: Database): Promise<BackupFile> {
       ...records,
       unreadable: records.unreadable + leftOut,
       pictureSizes: new Map(sizes.map(({ photoId, size }) => [String(photoId), Number(size)])),
-      async pictureOf({ id }) {
-        const [row] = await query(db, 'SELECT jpeg FROM pictures WHERE photoId = ?', [id]);
-        return row?.jpeg as Uint8Array;
-      },
+      pictureOf: ({ id }) => selectBlob(db, 'jpeg', 'pictures WHERE photoId = ?', id),
     };
   } catch (cause) {
     throw new Problem('That backup is damaged. Choose another copy, or an earlier backup.', {

@@ -40,6 +40,8 @@ export function saveBackup(
 ): Promise<SavedBackup | null> {
   const { journal, settings, photoFiles, userFiles } = services;
   return save(services, async (destination) => {
+    // The photos are most of a backup, so one that can't fit is usually refused at once.
+    checkSize(await photoFiles.bytesUsed(), userFiles.largestBackup);
     const createdAt = now();
     const name = `${fileName('journal', createdAt)}.gylebook`;
     // Records are read through the open connection, so those in the write-ahead log are included.

@@ -9,7 +9,7 @@ import type { Destination, UserFiles } from './user-files.types';
 // A browser's SQLite has a pool of only six files, which leftovers could use up and so stop the
 // journal from saving. Backups are therefore built and read in memory, which sets their limit.
 
-const LARGEST_BACKUP = 750e6;
+const LARGEST_BACKUP = 500e6;
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 
 function download(name: string, content: BlobPart, type: string): void {

@@ -66,7 +66,7 @@ const OPERATIONS: [string, number, (services: Services) => Promise<unknown>, (()
   ['delete a batch', 3, ({ journal }) => journal.deleteBatch('a')],
   ['delete all', 12, ({ journal }) => journal.deleteAll()],
   ['migrate', 21, start, () => null],
-  ['back up', 45, (services) => saveBackup(services)],
+  ['back up', 46, (services) => saveBackup(services)],
   ['restore', 60, (services) => restore(services, backup), phoneWithCutPhoto],
 ];
 
