@@ -13,7 +13,10 @@ const SCHEMAS = {
   drafts: draftSchema,
 };
 
-/** The repository in memory. `GYLEBOOK_TEST_REPOSITORY=memory` runs the screen tests on it. */
+/**
+ * The repository in memory. `GYLEBOOK_TEST_REPOSITORY=memory` runs the acceptance tests on it.
+ * Tests that inject storage faults need the real one.
+ */
 export function createMemoryRepository(): Repository {
   let rows = [];
   let settings;
