@@ -1,12 +1,17 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 
+import GLYPHS from '@/assets/fonts/Icons.json';
+import IconsFont from '@/assets/fonts/Icons.ttf';
 import { useColors } from '@/providers/theme';
 import type { ColorRole } from '@/theme/colors';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** Any MaterialCommunityIcons name will do: write it, then run `npm run icons`. */
+export type IconName = keyof typeof GLYPHS;
 
-export const ICON_FONT = MaterialCommunityIcons.font;
+const Glyph = createIconSet(GLYPHS, 'Icons', IconsFont);
+
+export const ICON_FONT = Glyph.font;
 
 interface Props {
   name: IconName;
@@ -16,5 +21,5 @@ interface Props {
 
 /** Decoration only: whatever holds an icon gives the name that a screen reader speaks. */
 export function Icon({ name, size = 24, color = 'text' }: Props): ReactNode {
-  return <MaterialCommunityIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
+  return <Glyph name={name} size={size} color={useColors()[color]} aria-hidden />;
 }
