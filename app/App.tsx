@@ -1,6 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogHost } from '@/components/overlays/DialogHost';
@@ -13,6 +12,7 @@ import type { Services } from '@/services/services';
 
 import { Navigation } from './navigation/Navigation';
 import { settleIn, startUp } from './start-up';
+import { GestureRoot } from './system/GestureRoot';
 import { SystemChrome } from './system/SystemChrome';
 
 void SplashScreen.preventAutoHideAsync();
@@ -29,7 +29,7 @@ export function App(): ReactNode {
   }
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {services && (
           <ServicesContext value={services}>
@@ -46,6 +46,6 @@ export function App(): ReactNode {
           </ServicesContext>
         )}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { useContentWidth } from '@/components/layout/Columns';
-import { Row, Stack } from '@/components/layout/Stack';
+import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/text/Text';
 import { themedStyles, useColors } from '@/providers/theme';
 import { RADIUS, SPACE } from '@/theme/space';
 
 import { ChoiceRow } from './ChoiceRow';
+import { nameDialogAround } from './name-dialog';
 import { SearchField } from './SearchField';
 import type { Choice } from './Segmented';
 
@@ -77,7 +78,8 @@ export function Picker<Value>({
       search
       renderInputSearch={() => (
         <Row gap="xs" style={styles.head}>
-          <Stack fill>
+          <View ref={(content) => nameDialogAround(content, title)} style={styles.name}>
+            {' '}
             {searchable ? (
               <SearchField label={title} onSearch={setQuery} autoFocus />
             ) : (
@@ -85,7 +87,7 @@ export function Picker<Value>({
                 {title}
               </Text>
             )}
-          </Stack>
+          </View>
           <IconButton icon="close" label="Close" onPress={close} />
         </Row>
       )}
@@ -132,6 +134,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   head: { padding: SPACE.sm },
+  name: { flex: 1 },
   title: { paddingLeft: SPACE.sm },
   empty: { padding: SPACE.lg },
 }));

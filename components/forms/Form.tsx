@@ -14,7 +14,7 @@ interface FormScope {
 const FormContext = createContext<FormScope | null>(null);
 
 interface Props<Values extends FieldValues, Output> {
-  form: SchemaForm<Values, Output>;
+  form: Pick<SchemaForm<Values, Output>, keyof FormScope>;
   children: ReactNode;
 }
 

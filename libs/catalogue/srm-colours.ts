@@ -13,6 +13,11 @@ export function srmColour(srm: number): string {
   return COLOURS[swatchOf(srm) - 1] ?? 'transparent';
 }
 
+/** The palest and darkest that one beer looks in a glass, which is narrower at the foot. */
+export function shadesOf(srm: number): readonly [number, number] {
+  return [srm * 0.75, srm * 1.25];
+}
+
 export function formatSrm(srm: number): string {
   const rounded = roundTo(srm, 0);
   return rounded > SRM_TOP ? `${SRM_TOP}+` : String(rounded);

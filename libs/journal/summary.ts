@@ -1,3 +1,4 @@
+import { shadesOf } from '@/libs/catalogue/srm-colours';
 import { styleLibrary, type Style } from '@/libs/catalogue/styles';
 import { yeastLibrary, type Yeast } from '@/libs/catalogue/yeasts';
 import { figuresOf, type Figures } from '@/libs/fermentation/figures';
@@ -37,7 +38,7 @@ const GOLDEN = [3, 8] as const;
 
 /** The SRM range that fills a batch's glass: its own colour, or else its style's, or else gold. */
 export function colourOf({ srm, styleId }: Batch): readonly [number, number] {
-  if (srm !== null) return [srm * 0.75, srm * 1.25];
+  if (srm !== null) return shadesOf(srm);
   const style = styleLibrary().find(styleId);
   return style ? [style.srmMin, style.srmMax] : GOLDEN;
 }

@@ -53,7 +53,7 @@ export function StyleField(): ReactNode {
 }
 
 export function YeastField(): ReactNode {
-  return <LinkField name="yeastId" label="Yeast" search="Search yeast" choices={yeastChoices} />;
+  return <LinkField name="yeastId" label="Yeast" search="Search yeasts" choices={yeastChoices} />;
 }
 
 interface LinkProps {

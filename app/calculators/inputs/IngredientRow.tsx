@@ -47,7 +47,7 @@ export const IngredientRow = memo(function IngredientRow({
         </Text>
         <IconButton icon="close" label={`Remove ${title}`} onPress={() => onRemove(index)} />
       </Row>
-      <Form form={{ control, errors, setTypingIn } as CalculatorForm}>
+      <Form form={{ control, errors, setTypingIn }}>
         <Columns count={Object.keys(columns).length} minWidth={100} gap="md">
           {Object.entries(columns).map(([key, { label, limits }]) => (
             <NumberField

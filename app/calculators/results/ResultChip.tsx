@@ -5,6 +5,7 @@ import { Glass } from '@/components/beer/Glass';
 import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/text/Text';
 import type { ShownResult } from '@/libs/calculators/shown-results';
+import { shadesOf } from '@/libs/catalogue/srm-colours';
 import { useColors } from '@/providers/theme';
 import { TONES } from '@/theme/colors';
 import { RADIUS, SPACE } from '@/theme/space';
@@ -98,10 +99,7 @@ export function ResultChip({
       </Stack>
       {withGlass && (
         <View style={styles.glass}>
-          <Glass
-            srm={value === null ? undefined : [value * 0.75, value * 1.25]}
-            height={GLASS.height}
-          />
+          <Glass srm={value === null ? undefined : shadesOf(value)} height={GLASS.height} />
         </View>
       )}
     </View>

@@ -43,7 +43,7 @@ test('every field is saved, and is there after a restart', async () => {
   await pick('Style', 'Search styles', '21a', 'American IPA');
   await pick('Hops', 'Search hops', 'ekg', 'East Kent Goldings');
   await pick('Hops', 'Search hops', 'citra', 'Citra');
-  await pick('Yeast', 'Search yeast', 'us 05', 'SafAle US-05');
+  await pick('Yeast', 'Search yeasts', 'us 05', 'SafAle US-05');
   await tap(/^Status: /, 'Brewing');
   await pickDate('Brew date', '2027-02-21T00:52');
   await tap('Save batch');

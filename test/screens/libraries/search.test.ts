@@ -17,7 +17,7 @@ describe.each([
     taps: ['Ingredients', 'Yeast'],
     row: 'Attenuation',
     picker: /^Yeast: /,
-    label: 'Search yeast',
+    label: 'Search yeasts',
   },
 ])('searching $list', ({ list, taps, row, picker, label }) => {
   async function tryEach(field: string, first, nothing: string | RegExp) {
