@@ -11,9 +11,10 @@ import { TodayProvider } from '@/providers/today';
 import type { Services } from '@/services/services';
 
 import { Navigation } from './navigation/Navigation';
-import { settleIn, startUp } from './start-up';
+import { startUp } from './start-up';
 import { GestureRoot } from './system/GestureRoot';
 import { SystemChrome } from './system/SystemChrome';
+import { warmUp } from './warm-up';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -25,7 +26,7 @@ export function App(): ReactNode {
 
   function onReady(): void {
     SplashScreen.hide();
-    if (services) void settleIn(services);
+    if (services) void warmUp(services);
   }
 
   return (

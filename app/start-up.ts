@@ -10,8 +10,6 @@ import { openServices, type Services } from '@/services/services';
 import { createSqliteRepository } from '@/services/sqlite/sqlite-repository';
 import { FONTS } from '@/theme/type';
 
-export { settleIn } from '@/services/services';
-
 /** All that must happen before the first screen is drawn. It never rejects. */
 export async function startUp(messages: Messages): Promise<Services> {
   const opening = openServices(createSqliteRepository());

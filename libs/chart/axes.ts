@@ -7,36 +7,32 @@ import { extentOf, type Interval, type Series } from './frame';
 import { visibleRange } from './thin';
 import { roundStep, ticksOf } from './ticks';
 
-export interface Axis {
-  range: Interval;
-  ticks: { value: number; label: string }[];
-}
-
+/** What the upright axes span, in SG and °C. A unit switch moves their ticks and nothing else. */
 export interface Axes {
-  gravity: Axis;
-  temperature: Axis | null;
+  gravity: Interval;
+  temperature: Interval | null;
 }
 
 /** The least that each axis spans, so that a flat line doesn't turn noise into mountains. */
-const LEAST_SPAN = { gravity: [1, 1.008], temperature: [0, 4] } as const;
+const LEAST_SPAN = { gravity: 0.008, temperature: 4 };
+const MARGIN = 0.07;
 const MOST_TICKS = 7;
 
-/** The upright axes, fitted to what is in view and to the reference lines. */
-export function axesFor(data: ChartData, view: Interval, units: Units): Axes {
-  const { forecastArea: area } = data;
+/** Fits the axes to what is in view and to the reference lines. */
+export function axesFor(data: ChartData, view: Interval): Axes {
+  const { xs, ys } = data.forecastArea;
+  const inView = (day = NaN): boolean => day >= view[0] && day <= view[1];
   const gravities = [
     ...valuesNear(data.gravity, view),
     ...valuesNear(data.compared, view),
-    ...area.ys.filter(
-      (_, index) => (area.xs[index] ?? 0) >= view[0] && (area.xs[index] ?? 0) <= view[1],
-    ),
+    ...ys.filter((_, index) => inView(xs[index])),
     ...(data.styleFg ?? []),
     ...(data.targetFg === null ? [] : [data.targetFg]),
   ];
   const degrees = [...valuesNear(data.temperature, view), ...(data.yeastTemperature ?? [])];
   return {
-    gravity: axisOf('gravity', gravities, units),
-    temperature: degrees.length > 0 ? axisOf('temperature', degrees, units) : null,
+    gravity: extentOf(gravities, LEAST_SPAN.gravity, MARGIN),
+    temperature: degrees.length > 0 ? extentOf(degrees, LEAST_SPAN.temperature, MARGIN) : null,
   };
 }
 
@@ -45,26 +41,19 @@ function valuesNear(series: Series, view: Interval): number[] {
   return series.ys.slice(first, last + 1);
 }
 
-function axisOf(
-  quantity: Quantity & keyof typeof LEAST_SPAN,
-  values: number[],
+/** Ticks that are round in the current unit, each with the stored value that it stands at. */
+export function axisTicks(
+  quantity: Quantity,
+  [low, high]: Interval,
   units: Units,
-): Axis {
-  const [low, high] = LEAST_SPAN[quantity];
-  const range = extentOf(
-    values,
-    toShown(quantity, high, units) - toShown(quantity, low, units),
-    0.07,
-  );
+): { value: number; label: string }[] {
   const unit = unitOf(quantity, units);
-  const { bare, symbol } = UNITS[unit];
-  const ticks = ticksOf(range, roundStep(range, MOST_TICKS));
-  const decimals = ticks.every(Number.isInteger) && !bare ? 0 : undefined;
-  return {
-    range,
-    ticks: ticks.map((value) => ({
-      value,
-      label: formatAmount(value, unit, decimals) + (bare ? '' : symbol),
-    })),
-  };
+  const { bare, symbol, toBase } = UNITS[unit];
+  const shown = [toShown(quantity, low, units), toShown(quantity, high, units)] as const;
+  const amounts = ticksOf(shown, roundStep(shown, MOST_TICKS));
+  const decimals = amounts.every(Number.isInteger) && !bare ? 0 : undefined;
+  return amounts.map((amount) => ({
+    value: toBase(amount, units.brixWCF),
+    label: formatAmount(amount, unit, decimals) + (bare ? '' : symbol),
+  }));
 }

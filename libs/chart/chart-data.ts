@@ -3,11 +3,10 @@ import type { Forecast } from '@/libs/forecast/forecast';
 import { summarise } from '@/libs/journal/summary';
 import type { BatchLog } from '@/libs/records/batch-log';
 import type { Reading } from '@/libs/records/reading';
-import { toShown, type Units } from '@/libs/units/quantities';
 
 import { extentOf, type Interval, type Series } from './frame';
 
-/** All that the chart draws, in days since the brew date and in the current units. */
+/** All that the chart draws, in days since the brew date, SG and °C. */
 export interface ChartData {
   /** One point for each reading, in the same order. */
   gravity: Series;
@@ -37,33 +36,27 @@ const LEAST_FILL = 0.25;
 export function chartData(
   log: BatchLog,
   { forecast, compared, showTemperature }: Options,
-  units: Units,
 ): ChartData {
   const { style, yeast } = summarise(log);
-  const gravity = (sg: number): number => toShown('gravity', sg, units);
-  const degrees = (c: number): number => toShown('temperature', c, units);
   const curve = forecast?.kind === 'estimate' ? forecast.curve : [];
   const back = [...curve].reverse();
 
   const traces = {
-    gravity: seriesOf(log, ({ sg }) => gravity(sg)),
-    forecastLine: { xs: curve.map(({ day }) => day), ys: curve.map(({ mid }) => gravity(mid)) },
-    compared: compared ? seriesOf(compared, ({ sg }) => gravity(sg)) : NO_POINTS,
+    gravity: seriesOf(log, ({ sg }) => sg),
+    forecastLine: { xs: curve.map(({ day }) => day), ys: curve.map(({ mid }) => mid) },
+    compared: compared ? seriesOf(compared, ({ sg }) => sg) : NO_POINTS,
   };
   return {
     ...traces,
-    noted: seriesOf(log, ({ sg, note }) => (note.trim() ? gravity(sg) : null)),
+    noted: seriesOf(log, ({ sg, note }) => (note.trim() ? sg : null)),
     forecastArea: {
       xs: [...curve, ...back].map(({ day }) => day),
-      ys: [...curve.map(({ high }) => high), ...back.map(({ low }) => low)].map(gravity),
+      ys: [...curve.map(({ high }) => high), ...back.map(({ low }) => low)],
     },
-    temperature: showTemperature
-      ? seriesOf(log, ({ sampleTempC }) => (sampleTempC === null ? null : degrees(sampleTempC)))
-      : NO_POINTS,
-    targetFg: log.batch.targetFg === null ? null : gravity(log.batch.targetFg),
-    styleFg: style ? [gravity(style.fgMin), gravity(style.fgMax)] : null,
-    yeastTemperature:
-      showTemperature && yeast ? [degrees(yeast.tempMinC), degrees(yeast.tempMaxC)] : null,
+    temperature: showTemperature ? seriesOf(log, ({ sampleTempC }) => sampleTempC) : NO_POINTS,
+    targetFg: log.batch.targetFg,
+    styleFg: style ? [style.fgMin, style.fgMax] : null,
+    yeastTemperature: showTemperature && yeast ? [yeast.tempMinC, yeast.tempMaxC] : null,
     days: wholeView(
       Object.values(traces).flatMap(({ xs }) => [...xs.slice(0, 1), ...xs.slice(-1)]),
     ),

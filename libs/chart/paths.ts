@@ -1,4 +1,4 @@
-import { toX, toY, type Frame, type Series } from './frame';
+import { toX, toY, type Frame, type Interval, type Series } from './frame';
 import { thin } from './thin';
 
 export type Shape = 'line' | 'area' | 'dots' | 'diamonds';
@@ -23,4 +23,14 @@ export function pathOf(shape: Shape, series: Series, frame: Frame): string {
   });
   if (shape === 'line' || shape === 'area') return `M${points.join('L')}`;
   return points.map((point) => `M${point}${shape === 'dots' ? DOT : DIAMOND}`).join('');
+}
+
+/** A line right across the plot at each value. */
+export function rulesPath(values: readonly number[], frame: Frame): string {
+  return values.map((value) => `M0 ${toY(frame, value)}H${frame.width}`).join('');
+}
+
+/** A band right across the plot. Its sides lie just outside, so only its top and bottom show. */
+export function bandPath([low, high]: Interval, frame: Frame): string {
+  return `M-2 ${toY(frame, low)}H${frame.width + 2}V${toY(frame, high)}H-2z`;
 }

@@ -49,3 +49,5 @@ const searchLogs = createSearch<BatchLog>(({ batch, readings, photos, tastings }
     ],
   };
 });
+
+export const prepareBatchSearch = searchLogs.prepare;

@@ -7,7 +7,6 @@ import { summarise } from './summary';
 
 /** A reading with what its row says about it. */
 export interface ReadingLine {
-  id: string;
   reading: Reading;
   brewDate: CalendarDate;
   previousSg: number | null;
@@ -21,7 +20,6 @@ export function readingLines(log: BatchLog): ReadingLine[] {
   const { figures } = summarise(log);
   const toCheck = samplesToCheck(figures);
   const lines = log.readings.map((reading, index) => ({
-    id: reading.id,
     reading,
     brewDate: log.batch.brewDate,
     previousSg: log.readings[index - 1]?.sg ?? null,

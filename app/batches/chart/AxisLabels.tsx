@@ -1,42 +1,43 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { CARD_PADDING } from '@/components/layout/Card';
 import { Text } from '@/components/text/Text';
-import type { Axis } from '@/libs/chart/axes';
+import { axisTicks } from '@/libs/chart/axes';
 import { toX, toY, type Interval } from '@/libs/chart/frame';
 import { dayStep, ticksOf } from '@/libs/chart/ticks';
+import { useUnits } from '@/providers/display';
 
 export const DAY_AXIS_HEIGHT = 24;
+const AXIS_WIDTH = 40;
 const DAY_LABEL_WIDTH = 64;
 const LARGEST_TEXT = 1.3;
-const CHARACTER_WIDTH = 7;
 const GAP = 5;
 
-/** The room that an upright axis needs for its longest label. */
-export function axisWidth({ ticks }: Axis, fontScale: number): number {
-  const characters = Math.max(...ticks.map(({ label }) => label.length));
-  return Math.ceil(characters * CHARACTER_WIDTH * Math.min(fontScale, LARGEST_TEXT)) + 2 + GAP;
+/** The room that an upright axis takes beside the plot. */
+export function useAxisWidth(): number {
+  return Math.round(AXIS_WIDTH * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT));
 }
 
 interface AxisProps {
-  axis: Axis;
   /** Gravity is on the left and temperature on the right. */
-  side: 'left' | 'right';
-  width: number;
+  quantity: 'gravity' | 'temperature';
+  range: Interval;
   height: number;
 }
 
-export function AxisLabels({ axis, side, width, height }: AxisProps): ReactNode {
-  return axis.ticks.map(({ value, label }, index) => (
+export function AxisLabels({ quantity, range, height }: AxisProps): ReactNode {
+  const units = useUnits();
+  // A long label, such as "12.5°Bx", runs on into the card's padding.
+  const width = useAxisWidth() + CARD_PADDING;
+  const side = quantity === 'gravity' ? 'left' : 'right';
+  return axisTicks(quantity, range, units).map(({ value, label }, index) => (
     <Text
       key={index}
       variant="caption"
       color={side === 'left' ? 'muted' : 'temperature'}
       maxFontSizeMultiplier={LARGEST_TEXT}
-      style={[
-        styles[side],
-        { width, [side]: -width, top: toY({ y: axis.range, height }, value) - 8 },
-      ]}
+      style={[styles[side], { width, [side]: -width, top: toY({ y: range, height }, value) - 8 }]}
     >
       {label}
     </Text>

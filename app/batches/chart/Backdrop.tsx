@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import type { Axes, Axis } from '@/libs/chart/axes';
+import { axisTicks, type Axes } from '@/libs/chart/axes';
 import type { ChartData } from '@/libs/chart/chart-data';
-import { toY, type Interval } from '@/libs/chart/frame';
+import type { Frame } from '@/libs/chart/frame';
+import { bandPath, rulesPath } from '@/libs/chart/paths';
+import { useUnits } from '@/providers/display';
 import { useColors } from '@/providers/theme';
 
 import { pensOf } from './layers';
@@ -11,32 +13,35 @@ import { pensOf } from './layers';
 interface Props {
   data: ChartData;
   axes: Axes;
-  width: number;
-  height: number;
+  frame: Frame;
 }
 
 /** What runs right across the plot and so never moves: the grid, the bands and the target. */
-export function Backdrop({ data, axes, width, height }: Props): ReactNode {
+export function Backdrop({ data, axes, frame }: Props): ReactNode {
   const colors = useColors();
   const pens = pensOf(colors);
-  const level = ({ range }: Axis, value: number): number => toY({ y: range, height }, value);
-  const rule = (value: number): string => `M0 ${level(axes.gravity, value)}H${width}`;
-  // Its sides lie just outside the plot, so only the top and bottom edges are drawn.
-  const band = (axis: Axis, [low, high]: Interval): string =>
-    `M-2 ${level(axis, low)}H${width + 2}V${level(axis, high)}H-2z`;
-
   return (
     <>
+      <Grid frame={frame} />
       <Path
-        d={axes.gravity.ticks.map(({ value }) => rule(value)).join('')}
-        stroke={colors.divider}
+        d={`M0.5 0V${frame.height - 0.5}H${frame.width}`}
+        fill="none"
+        stroke={colors.fieldEdge}
       />
-      <Path d={`M0.5 0V${height - 0.5}H${width}`} fill="none" stroke={colors.fieldEdge} />
       {axes.temperature && data.yeastTemperature && (
-        <Path d={band(axes.temperature, data.yeastTemperature)} {...pens.yeastTemperature} />
+        <Path
+          d={bandPath(data.yeastTemperature, { ...frame, y: axes.temperature })}
+          {...pens.yeastTemperature}
+        />
       )}
-      {data.styleFg && <Path d={band(axes.gravity, data.styleFg)} {...pens.styleFg} />}
-      {data.targetFg !== null && <Path d={rule(data.targetFg)} {...pens.targetFg} />}
+      {data.styleFg && <Path d={bandPath(data.styleFg, frame)} {...pens.styleFg} />}
+      {data.targetFg !== null && <Path d={rulesPath([data.targetFg], frame)} {...pens.targetFg} />}
     </>
   );
+}
+
+function Grid({ frame }: { frame: Frame }): ReactNode {
+  const { divider } = useColors();
+  const values = axisTicks('gravity', frame.y, useUnits()).map(({ value }) => value);
+  return <Path d={rulesPath(values, frame)} stroke={divider} />;
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
 
 import { AfterFirstPaint } from '@/components/layout/AfterFirstPaint';
 import { CARD_PADDING } from '@/components/layout/Card';
@@ -8,16 +7,13 @@ import { useContentWidth } from '@/components/layout/Columns';
 import { axesFor } from '@/libs/chart/axes';
 import type { ChartData } from '@/libs/chart/chart-data';
 import { nearestPoint, toX, toY, type Interval } from '@/libs/chart/frame';
-import { pathOf } from '@/libs/chart/paths';
-import { spokenSummary } from '@/libs/chart/spoken-summary';
 import type { BatchLog } from '@/libs/records/batch-log';
-import { useUnits } from '@/providers/display';
 import { useColors } from '@/providers/theme';
 
-import { AxisLabels, axisWidth, DAY_AXIS_HEIGHT, DayLabels } from './AxisLabels';
-import { Backdrop } from './Backdrop';
+import { DAY_AXIS_HEIGHT, useAxisWidth } from './AxisLabels';
 import { ChartGestures } from './ChartGestures';
 import { layersOf } from './layers';
+import { StillPlot } from './StillPlot';
 import { Tooltip } from './Tooltip';
 
 interface Props {
@@ -30,18 +26,16 @@ interface Props {
 
 /** The plot. At rest it is plain SVG; during a gesture, a twin on the UI thread takes its place. */
 export function Chart({ log, data, view, onView }: Props): ReactNode {
-  const units = useUnits();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const left = useAxisWidth();
+  const whole = useContentWidth() - 2 * CARD_PADDING;
   const [moving, setMoving] = useState(false);
   const [touchedId, setTouchedId] = useState<string>();
 
-  const axes = axesFor(data, view, units);
-  const left = axisWidth(axes.gravity, fontScale);
-  const right = axes.temperature ? axisWidth(axes.temperature, fontScale) : 0;
-  const whole = useContentWidth() - 2 * CARD_PADDING;
+  const axes = axesFor(data, view);
+  const right = axes.temperature ? left : 0;
   const size = { width: whole - left - right, height: Math.max(180, Math.round(whole * 0.45)) };
-  const frame = { ...size, x: view, y: axes.gravity.range };
+  const frame = { ...size, x: view, y: axes.gravity };
   const layers = layersOf(data, axes, colors);
 
   const touchedIndex = log.readings.findIndex(({ id }) => id === touchedId);
@@ -63,25 +57,7 @@ export function Chart({ log, data, view, onView }: Props): ReactNode {
 
   return (
     <View style={{ marginLeft: left, width: size.width, height: size.height + DAY_AXIS_HEIGHT }}>
-      <View
-        role="img"
-        accessible
-        aria-label={spokenSummary(log, units)}
-        style={StyleSheet.absoluteFill}
-      >
-        <Svg {...size}>
-          <Backdrop data={data} axes={axes} {...size} />
-          {!moving &&
-            layers.map(({ name, shape, series, y, pen }) => (
-              <Path key={name} d={pathOf(shape, series, { ...frame, y })} {...pen} />
-            ))}
-        </Svg>
-        <AxisLabels axis={axes.gravity} side="left" width={left} height={size.height} />
-        {axes.temperature && (
-          <AxisLabels axis={axes.temperature} side="right" width={right} height={size.height} />
-        )}
-        {!moving && <DayLabels view={view} width={size.width} />}
-      </View>
+      <StillPlot log={log} data={data} axes={axes} frame={frame} layers={moving ? null : layers} />
       <AfterFirstPaint>
         <ChartGestures
           {...size}

@@ -1,41 +1,32 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip, Chips } from '@/components/chips/Chip';
-import { HelpButton } from '@/components/help/HelpButton';
 import { AfterFirstPaint } from '@/components/layout/AfterFirstPaint';
 import { Card } from '@/components/layout/Card';
-import { Stack } from '@/components/layout/Stack';
-import { Text } from '@/components/text/Text';
 import { chartData } from '@/libs/chart/chart-data';
 import type { Interval } from '@/libs/chart/frame';
 import { panned, zoomed } from '@/libs/chart/zoom';
-import { describeForecast } from '@/libs/forecast/forecast-text';
 import { outlookOf } from '@/libs/journal/outlook';
 import type { BatchLog } from '@/libs/records/batch-log';
-import { useUnits } from '@/providers/display';
 import { useBatchLog } from '@/providers/journal';
-import { useToday } from '@/providers/today';
 
 import { Chart } from './Chart';
 import { ComparePicker } from './ComparePicker';
 import { CompareTable } from './CompareTable';
 import { Legend } from './Legend';
+import { Outlook } from './Outlook';
 
 /** The fermentation chart with its forecast, legend and controls. */
 export function Trend({ log }: { log: BatchLog }): ReactNode {
-  const units = useUnits();
-  const today = useToday();
   const [wantTemperature, setWantTemperature] = useState(false);
   const [comparedId, setComparedId] = useState<string | null>(null);
   const [zoom, setZoom] = useState<Interval | null>(null);
 
   const compared = useBatchLog(comparedId) ?? null;
   const forecast = outlookOf(log);
-  const words = forecast && describeForecast(forecast, log.batch.brewDate, units, today);
   const hasTemperatures = log.readings.some(({ sampleTempC }) => sampleTempC !== null);
   const showTemperature = wantTemperature && hasTemperatures;
-  const data = chartData(log, { forecast, compared, showTemperature }, units);
+  const data = chartData(log, { forecast, compared, showTemperature });
   // Readings may have come or gone since the zoom was set.
   const view = zoom ? panned(zoom, 0, data.days) : data.days;
 
@@ -46,22 +37,7 @@ export function Trend({ log }: { log: BatchLog }): ReactNode {
 
   return (
     <Card>
-      <View style={styles.head}>
-        <Stack fill>
-          <Text role="heading" aria-level={2} variant="heading">
-            {words?.title ?? 'Fermentation'}
-          </Text>
-          {words && (
-            <Text variant="small" color="muted">
-              {words.sentence}
-            </Text>
-          )}
-        </Stack>
-        <View style={styles.help}>
-          <HelpButton term="forecast" />
-        </View>
-      </View>
-
+      <Outlook forecast={forecast} brewDate={log.batch.brewDate} />
       <Chart log={log} data={data} view={view} onView={setZoom} />
       <Legend log={log} data={data} compared={compared} />
 
@@ -93,8 +69,3 @@ export function Trend({ log }: { log: BatchLog }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  head: { flexDirection: 'row' },
-  help: { margin: -10, marginLeft: 0 },
-});

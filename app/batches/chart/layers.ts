@@ -58,12 +58,12 @@ export interface Layer {
 /** From the back to the front. */
 export function layersOf(data: ChartData, axes: Axes, colors: Colors): Layer[] {
   const pens = pensOf(colors);
-  const layer = (name: PenName, shape: Shape, series: Series, { range } = axes.gravity): Layer => ({
+  const layer = (name: PenName, shape: Shape, series: Series, y = axes.gravity): Layer => ({
     name,
     // A line through one point would draw nothing.
     shape: shape === 'line' && series.xs.length === 1 ? 'dots' : shape,
     series,
-    y: range,
+    y,
     pen: pens[name],
   });
   return [

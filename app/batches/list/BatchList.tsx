@@ -47,6 +47,7 @@ export function BatchList(): ReactNode {
       <List
         data={inView(found, view)}
         renderItem={renderBatch}
+        rowHeight={86}
         showing={`${view} ${query}`}
         ListHeaderComponent={JournalNotices}
         ListFooterComponent={<View style={styles.underButton} />}

@@ -19,39 +19,47 @@ import { SPACE } from '@/theme/space';
 export function ReadingRow({ line }: { line: ReadingLine }): ReactNode {
   const styles = useStyles();
   const open = useOpen();
-  const units = useUnits();
-  const { reading, previousSg, brewDate } = line;
-  const detail = dotted(describeSample(reading, units), reading.note.trim());
+  const { batchId, id } = line.reading;
   return (
     <View style={styles.row}>
-      <Touchable
-        onPress={() => open('ReadingForm', { batchId: reading.batchId, id: reading.id })}
-        style={styles.main}
-      >
-        <Text variant="figure" maxFontSizeMultiplier={1.4} style={styles.gravity}>
-          {format('gravity', reading.sg, units)}
-        </Text>
-        <View style={styles.words}>
-          <Text variant="small">{describeTime(reading, brewDate, useToday())}</Text>
-          {detail ? (
-            <Text variant="caption" color="muted" numberOfLines={2}>
-              {detail}
-            </Text>
-          ) : null}
-        </View>
-        {line.isOg && <Badge tone="info" label="OG" />}
-        {!line.isOg && previousSg !== null && (
-          <Text
-            variant="caption"
-            color={line.check ? 'warning' : 'muted'}
-            maxFontSizeMultiplier={1.2}
-          >
-            {formatChange('gravity', previousSg, reading.sg, units)}
-          </Text>
-        )}
+      <Touchable onPress={() => open('ReadingForm', { batchId, id })} style={styles.main}>
+        <ReadingFacts line={line} />
       </Touchable>
       {line.check && <CheckSample />}
     </View>
+  );
+}
+
+function ReadingFacts({ line }: { line: ReadingLine }): ReactNode {
+  const styles = useStyles();
+  const units = useUnits();
+  const today = useToday();
+  const { reading, previousSg, brewDate } = line;
+  const detail = dotted(describeSample(reading, units), reading.note.trim());
+  return (
+    <>
+      <Text variant="figure" maxFontSizeMultiplier={1.4} style={styles.gravity}>
+        {format('gravity', reading.sg, units)}
+      </Text>
+      <View style={styles.words}>
+        <Text variant="small">{describeTime(reading, brewDate, today)}</Text>
+        {detail ? (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {line.isOg && <Badge tone="info" label="OG" />}
+      {!line.isOg && previousSg !== null && (
+        <Text
+          variant="caption"
+          color={line.check ? 'warning' : 'muted'}
+          maxFontSizeMultiplier={1.2}
+        >
+          {formatChange('gravity', previousSg, reading.sg, units)}
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -53,7 +53,7 @@ function AllReadings({ log }: { log: BatchLog }): ReactNode {
       <List
         data={readingLines(log)}
         renderItem={renderLine}
-        initialNumToRender={14}
+        rowHeight={52}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           <EmptyState title="No readings yet" message="Add one to start the chart." />

@@ -36,7 +36,7 @@ export function ReadingsSection({ log }: { log: BatchLog }): ReactNode {
         {readingLines(log)
           .slice(0, LATEST)
           .map((line) => (
-            <ReadingRow key={line.id} line={line} />
+            <ReadingRow key={line.reading.id} line={line} />
           ))}
       </View>
       <TextButton

@@ -1,16 +1,12 @@
-import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ListRenderItemInfo } from 'react-native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { View, type ListRenderItemInfo } from 'react-native';
 
 import { List } from '@/components/layout/List';
 import { Text } from '@/components/text/Text';
 import { themedStyles } from '@/providers/theme';
 import { SIZE, SPACE } from '@/theme/space';
 
-/** A pause this long means that typing has stopped. */
-const PAUSE_MS = 250;
-/** The least height of a card, and of the bars above and below the list. */
 const CARD_HEIGHT = 120;
-const BARS_HEIGHT = 160;
 
 /** How a list draws its items. */
 export interface Look<Item> {
@@ -27,10 +23,7 @@ interface Props<Item> extends Look<Item> {
   empty: ReactElement | null;
 }
 
-/**
- * The results of a search. A keystroke draws one screenful, however many items match; the rows
- * further down follow at the first pause.
- */
+/** The results of a search, under their groups where they have any. */
 export function Results<Item extends { id: string }>({
   items,
   showing,
@@ -40,13 +33,6 @@ export function Results<Item extends { id: string }>({
   shape,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
-  const room = useWindowDimensions().height - BARS_HEIGHT;
-  const screenful = Math.max(1, Math.ceil(room / (shape === 'row' ? SIZE.row : CARD_HEIGHT)));
-  const [paused, setPaused] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(showing), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [showing]);
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const above = items[index - 1];
@@ -77,14 +63,10 @@ export function Results<Item extends { id: string }>({
 
   return (
     <List
-      data={paused === showing ? items : items.slice(0, screenful)}
+      data={items}
       renderItem={renderItem}
+      rowHeight={shape === 'row' ? SIZE.row : CARD_HEIGHT}
       showing={showing}
-      initialNumToRender={screenful}
-      maxToRenderPerBatch={screenful}
-      windowSize={11}
-      scrollEventThrottle={16}
-      style={styles.list}
       ListEmptyComponent={empty}
     />
   );

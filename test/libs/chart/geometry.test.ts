@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { axesFor } from '@/libs/chart/axes';
+import { axesFor, axisTicks } from '@/libs/chart/axes';
 import { chartData } from '@/libs/chart/chart-data';
 import { nearestPoint } from '@/libs/chart/frame';
 import { pathOf } from '@/libs/chart/paths';
@@ -15,8 +15,10 @@ const SIZE = { width: 300, height: 180 };
 const NO_EXTRAS = { forecast: null, compared: null, showTemperature: false };
 
 function labels(log, units = METRIC, view?) {
-  const data = chartData(log, NO_EXTRAS, units);
-  return axesFor(data, view ?? data.days, units).gravity.ticks.map(({ label }) => label);
+  const data = chartData(log, NO_EXTRAS);
+  return axisTicks('gravity', axesFor(data, view ?? data.days).gravity, units).map(
+    ({ label }) => label,
+  );
 }
 
 describe('the gravity axis', () => {
@@ -24,7 +26,7 @@ describe('the gravity axis', () => {
 
   test('hugs the readings when there is no target or style', () => {
     expect(labels(log)).toEqual(['1.030', '1.040', '1.050', '1.060']);
-    expect(chartData(log, NO_EXTRAS, METRIC)).toMatchObject({ targetFg: null, styleFg: null });
+    expect(chartData(log, NO_EXTRAS)).toMatchObject({ targetFg: null, styleFg: null });
   });
 
   test('has round ticks in the current unit', () => {
@@ -44,32 +46,27 @@ describe('the gravity axis', () => {
 
 test('a compared batch lies by its own days since brew date', () => {
   const compared = aLog({ brewDate: '2027-03-11' }, readingsOn({ 10: 1.05, 12: 1.03 }));
-  const data = chartData(
-    aLog({}, readingsOn({ 0: 1.06, 1: 1.05 })),
-    { ...NO_EXTRAS, compared },
-    METRIC,
-  );
+  const data = chartData(aLog({}, readingsOn({ 0: 1.06, 1: 1.05 })), { ...NO_EXTRAS, compared });
   expect(data.compared.xs).toEqual([0.5, 2.5]);
 });
 
 test('any log gives a chart with every reading inside it and distinct ticks', () => {
   fc.assert(
     fc.property(anyLog(2), anyUnits, (log, units) => {
-      const data = chartData(
-        log,
-        { forecast: outlookOf(log), compared: null, showTemperature: true },
-        units,
-      );
-      const { gravity } = axesFor(data, data.days, units);
+      const data = chartData(log, {
+        forecast: outlookOf(log),
+        compared: null,
+        showTemperature: true,
+      });
+      const { gravity } = axesFor(data, data.days);
+      const ticks = axisTicks('gravity', gravity, units);
       const inside = (values, [from, to]) => values.every((value) => value > from && value < to);
 
-      expect(inside(data.gravity.xs, data.days) && inside(data.gravity.ys, gravity.range)).toBe(
-        true,
-      );
-      expect(new Set(gravity.ticks.map(({ label }) => label)).size).toBe(gravity.ticks.length);
-      expect(gravity.ticks.length).toBeGreaterThanOrEqual(2);
+      expect(inside(data.gravity.xs, data.days) && inside(data.gravity.ys, gravity)).toBe(true);
+      expect(new Set(ticks.map(({ label }) => label)).size).toBe(ticks.length);
+      expect(ticks.length).toBeGreaterThanOrEqual(2);
       expect(ticksOf(data.days, dayStep(data.days, SIZE.width)).length).toBeGreaterThanOrEqual(2);
-      expect(pathOf('line', data.gravity, { ...SIZE, x: data.days, y: gravity.range })).toMatch(
+      expect(pathOf('line', data.gravity, { ...SIZE, x: data.days, y: gravity })).toMatch(
         /^[ML\d. ]+$/,
       );
     }),
