@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -52,9 +53,9 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission:
-          'Gylebook uses the camera to add photos to your batches. They stay on this device.',
+          'Gylebook uses the camera to add photos to your batches. It sends them nowhere.',
         photosPermission:
-          'Gylebook adds the photos that you choose to your batches. They stay on this device.',
+          'Gylebook adds the photos that you choose to your batches. It sends them nowhere.',
         microphonePermission: false,
       },
     ],
@@ -71,4 +72,8 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+// Before Android 10, taking a photo needs the broad storage permission.
+export default withGradleProperties(config, (gradle) => {
+  gradle.modResults.push({ type: 'property', key: 'android.minSdkVersion', value: '29' });
+  return gradle;
+});

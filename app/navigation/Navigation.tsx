@@ -23,6 +23,8 @@ const Stack = createNativeStackNavigator();
 const BottomTabs = createBottomTabNavigator<Record<Tab, undefined>>();
 
 const NO_HEADER = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back, which would take the chart's drag and the sliders'.
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE = { enabled: false };
 
 function themeFor(scheme: Scheme): Theme {
@@ -48,7 +50,7 @@ function useStartTab(): Tab {
 
 function TabStack({ route }: { route: { name: Tab } }): ReactNode {
   return (
-    <Stack.Navigator initialRouteName={FIRST_SCREENS[route.name]} screenOptions={NO_HEADER}>
+    <Stack.Navigator initialRouteName={FIRST_SCREENS[route.name]} screenOptions={STACK_OPTIONS}>
       {screensOf(TAB_SCREENS)}
     </Stack.Navigator>
   );
@@ -82,7 +84,7 @@ export function Navigation({ onReady }: { onReady: () => void }): ReactNode {
       documentTitle={DOCUMENT_TITLE}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screensOf(COVERING_SCREENS)}
       </Stack.Navigator>

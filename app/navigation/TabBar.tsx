@@ -1,11 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
+import { TAB_ROLE } from '@/components/controls/tab-role';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
-import type { Tab } from '@/libs/records/settings';
+import { TABS, type Tab } from '@/libs/records/settings';
+import { rest } from '@/libs/state/rest';
 import { themedStyles } from '@/providers/theme';
 import { RADIUS, SIZE } from '@/theme/space';
 
@@ -21,6 +23,7 @@ const ICONS: Record<Tab, IconName> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  useEffect(() => void mountInTurn(navigation), [navigation]);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -36,6 +39,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       </View>
     </View>
   );
+}
+
+/** Mounts the tabs behind the first, so that even the first switch to each is quick. */
+async function mountInTurn(navigation: BottomTabBarProps['navigation']): Promise<void> {
+  for (const tab of TABS) {
+    await rest();
+    const { routes, index } = navigation.getState();
+    if (routes[index]?.name !== tab) navigation.preload(tab);
+  }
 }
 
 interface ItemProps extends Pick<BottomTabBarProps, 'navigation'> {
@@ -55,7 +67,7 @@ function TabItem({ routeKey, tab, selected, navigation }: ItemProps): ReactNode 
   }
 
   return (
-    <Touchable role="tab" aria-selected={selected} onPress={press} style={styles.tab}>
+    <Touchable role={TAB_ROLE} aria-selected={selected} onPress={press} style={styles.tab}>
       <View style={[styles.pill, selected && styles.selected]}>
         <Icon name={ICONS[tab]} size={22} color={ink} />
       </View>

@@ -6,6 +6,8 @@ import { Text } from '@/components/text/Text';
 import { themedStyles } from '@/providers/theme';
 import { SPACE } from '@/theme/space';
 
+import { TAB_ROLE } from './tab-role';
+
 interface Props<Value> {
   label: string;
   tabs: readonly { value: Value; label: string; count: number }[];
@@ -35,7 +37,7 @@ export function UnderlineTabs<Value extends string>({
             return (
               <Touchable
                 key={tab.value}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={selected}
                 onPress={() => onChange(tab.value)}
                 style={styles.tab}

@@ -10,6 +10,8 @@ import { useColors } from '@/providers/theme';
 import { TONES, type Tone } from '@/theme/colors';
 import { RADIUS, SPACE } from '@/theme/space';
 
+import { useAnnouncement } from './use-announcement';
+
 interface Props {
   tone: Tone;
   icon?: IconName;
@@ -26,11 +28,13 @@ const ICONS: Partial<Record<Tone, IconName>> = {
 };
 
 export function Banner({ tone, icon, title, lines = [], actions = [] }: Props): ReactNode {
+  const colors = useColors();
+  useAnnouncement(tone === 'error' ? title : undefined);
   const { ink, ground } = TONES[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: useColors()[ground] }]}
+      style={[styles.banner, { backgroundColor: colors[ground] }]}
     >
       <Icon name={icon ?? ICONS[tone] ?? 'information'} color={ink} size={21} />
       <View style={styles.text}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/feedback/use-announcement';
 import { Text } from '@/components/text/Text';
 import { themedStyles } from '@/providers/theme';
 import { RADIUS, SIZE, SPACE } from '@/theme/space';
@@ -22,12 +23,13 @@ interface Props {
 
 /** A label above a field, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: Props): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={useStyles().frame}>
       {label ? <Text variant="smallStrong">{label}</Text> : null}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="small" color="error">
+        <Text role="alert" variant="small" color="error">
           {error}
         </Text>
       ) : null}

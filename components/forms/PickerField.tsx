@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Picker, type PickerProps } from '@/components/controls/Picker';
+import { Picker, type PickerProps } from '@/components/controls/picker/Picker';
 
 import { FieldButton } from './FieldButton';
 import { FieldFrame } from './FieldFrame';

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -14,6 +15,7 @@ interface Props {
 export function ScrollBody({ gap = 'gutter', children }: Props): ReactNode {
   const scroll = useRef<ScrollView>(null);
   const focusInView = useFocusInView(scroll);
+  useScrollToTop(scroll);
   return (
     <ScrollView
       ref={scroll}

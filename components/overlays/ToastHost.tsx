@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '@/components/buttons/Touchable';
+import { useAnnouncement } from '@/components/feedback/use-announcement';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { useMessages } from '@/providers/messages';
@@ -21,9 +22,9 @@ export function ToastHost(): ReactNode {
   const { openToast, toast } = useMessages();
   const shown = useSlice(openToast, (open) => open);
 
+  useAnnouncement(shown?.text);
   useEffect(() => {
     if (!shown) return;
-    AccessibilityInfo.announceForAccessibility(shown.text);
     const timer = setTimeout(() => toast(null), SHOWN_MS[shown.action ? 'withAction' : 'plain']);
     return () => clearTimeout(timer);
   }, [shown, toast]);

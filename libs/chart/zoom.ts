@@ -1,7 +1,12 @@
 import type { Interval } from './frame';
 
 /** The narrowest view, in days. */
-export const LEAST_DAYS = 0.5;
+const LEAST_DAYS = 0.5;
+
+export function middleOf(fingers: readonly { x: number }[]): number {
+  'worklet';
+  return fingers.reduce((sum, { x }) => sum + x, 0) / fingers.length;
+}
 
 function placed(from: number, span: number, whole: Interval): Interval {
   'worklet';

@@ -11,7 +11,7 @@ interface FormProgress {
   submitted: boolean;
 }
 
-const NO_ERRORS: FieldErrors = {};
+export const NO_ERRORS: FieldErrors = {};
 
 /** The lowest and highest ways in which a half-typed number could go on. */
 const ENDINGS = ['1', '01', '001', '9', '99', '999', '199', '.999'];

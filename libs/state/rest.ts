@@ -1,5 +1,5 @@
 /** Long enough for a frame to be painted and a touch to get in. */
-const REST_MS = 30;
+const REST_MS = 50;
 const SLICE = 50;
 
 /** A pause between pieces of background work. */

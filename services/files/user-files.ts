@@ -103,7 +103,10 @@ export function createUserFiles(): UserFiles {
     async pickFile() {
       // Any type: neither platform knows a type for our extension.
       const { result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-      return result && copyOf(result, run);
+      // iOS hands over a copy of its own. Android's content URI is the user's real file.
+      return (
+        result && copyOf(result, run).finally(() => process.env.EXPO_OS === 'ios' && remove(result))
+      );
     },
 
     async tidy() {

@@ -29,6 +29,16 @@ for (const platform of ['ios', 'android', 'web']) {
   });
 }
 
+for (const platform of ['ios', 'android']) {
+  // React Compiler lifts a callback out of a worklet as `_temp`, and the UI thread can't call that.
+  test(`no ${platform} worklet captures a function that the compiler lifted out of it`, () => {
+    const bundle = filesIn(`build/bundles/_expo/static/js/${platform}`, '.js').join();
+    const captures = bundle.match(/const\{[^}]*\}=this\.__closure/g);
+    expect(captures).toContainEqual(expect.stringContaining('zoomed'));
+    expect(captures.filter((names) => names.includes('_temp'))).toEqual([]);
+  });
+}
+
 test('the web build’s JavaScript is at most 870 KB gzipped', () => {
   const sizes = filesIn('dist/_expo/static/js/web', '.js').map((script) => gzipSync(script).length);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(870_000);

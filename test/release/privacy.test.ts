@@ -29,6 +29,12 @@ test('Android asks for nothing itself, and strips what libraries would add', () 
   expect(permissions(true)).not.toContain('CAMERA');
 });
 
+test('Android starts at the version whose camera needs no storage permission', () => {
+  expect(
+    android.gradleProperties.findLast(({ key }) => key === 'android.minSdkVersion').value,
+  ).toBe('29');
+});
+
 test('Android keeps the journal out of cloud backup', () => {
   expect(application.$['android:allowBackup']).toBe('false');
 });

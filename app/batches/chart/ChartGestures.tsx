@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Interval } from '@/libs/chart/frame';
-import { panned, zoomed } from '@/libs/chart/zoom';
+import { middleOf, panned, zoomed } from '@/libs/chart/zoom';
 
 import type { Layer } from './layers';
 import { MovingPlot } from './MovingPlot';
@@ -59,7 +59,7 @@ export function ChartGestures({
     // Not the event's focalX, which a browser measures from the page and a phone from the view.
     .onTouchesDown(({ allTouches }) => {
       'worklet';
-      focus.set(allTouches.reduce((sum, { x }) => sum + x, 0) / allTouches.length / width);
+      focus.set(middleOf(allTouches) / width);
     })
     .onStart(start)
     .onChange(({ scaleChange }) => {

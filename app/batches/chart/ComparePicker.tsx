@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useBatchChoices } from '@/app/batches/shared/use-batch-choices';
 import { Chip } from '@/components/chips/Chip';
-import { Picker } from '@/components/controls/Picker';
+import { Picker } from '@/components/controls/picker/Picker';
 import type { BatchLog } from '@/libs/records/batch-log';
 import { useBatches } from '@/providers/journal';
 

@@ -2,11 +2,11 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 
 import { Button } from '@/components/buttons/Button';
-import { Picker } from '@/components/controls/Picker';
+import { Picker } from '@/components/controls/picker/Picker';
 import { Section } from '@/components/layout/Section';
 import type { Ingredient, ListInput } from '@/libs/calculators/declaration';
 import { newRow } from '@/libs/calculators/values';
-import type { FieldErrors } from '@/libs/forms/visible-errors';
+import { NO_ERRORS } from '@/libs/forms/visible-errors';
 import { counted } from '@/libs/text/words';
 import { useUnits } from '@/providers/display';
 
@@ -19,7 +19,6 @@ interface Props {
   form: CalculatorForm;
 }
 
-const NO_ERRORS: FieldErrors = {};
 /** A long list opens with these, and the rest follow once they are on screen. */
 const ROWS_IN_VIEW = 4;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Chip, Chips } from '@/components/chips/Chip';
-import type { PickerProps } from '@/components/controls/Picker';
+import type { PickerProps } from '@/components/controls/picker/Picker';
 import { PickerField } from '@/components/forms/PickerField';
 import { Stack } from '@/components/layout/Stack';
 import {

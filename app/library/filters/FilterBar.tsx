@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/chips/Chip';
-import { Picker } from '@/components/controls/Picker';
+import { Picker } from '@/components/controls/picker/Picker';
 import { AfterFirstPaint } from '@/components/layout/AfterFirstPaint';
 import { Text } from '@/components/text/Text';
 import type { ActiveFilter } from '@/libs/catalogue/filter-text';

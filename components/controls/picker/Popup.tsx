@@ -1,0 +1,1 @@
+export { DropdownPopup as Popup } from './DropdownPopup';
