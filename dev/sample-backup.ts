@@ -3,7 +3,7 @@ import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { recordsOf } from '@/libs/backup/records';
+import { recordsOf } from '@/libs/records/records';
 import { dateOf, now } from '@/libs/dates/calendar';
 import type { BatchLog } from '@/libs/records/batch-log';
 import { writeBackup } from '@/services/backup/backup-file';

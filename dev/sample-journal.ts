@@ -37,6 +37,7 @@ function logOf(
         targetOg: null,
         targetFg: null,
         measuredOg: null,
+        ogReadingId: null,
         measuredFg: null,
         abv: null,
         srm: null,
@@ -46,7 +47,15 @@ function logOf(
     },
     readings: readings.map(([day, sg, sampleTempC = null, note = ''], index) => ({
       ...child('reading', index),
-      ...{ takenAt: at(day), sg, rawValue: sg, rawUnit: 'sg', sampleTempC, note },
+      ...{
+        takenAt: at(day),
+        createdAt: updatedAt,
+        sg,
+        rawValue: sg,
+        rawUnit: 'sg',
+        sampleTempC,
+        note,
+      },
       ...{ corrected: false, alcoholCorrected: false, brixWCF: 1.04, calibTempC: 20 },
     })),
     photos: captions.map((caption, index) => ({

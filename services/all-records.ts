@@ -1,4 +1,4 @@
-import type { Records, StoredRecords } from '@/libs/backup/records';
+import type { Records, StoredRecords } from '@/libs/records/records';
 
 import type { Tables } from './repository';
 

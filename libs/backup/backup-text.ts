@@ -1,8 +1,8 @@
 import { preferencesIn, type Preference, type Settings } from '@/libs/records/settings';
-import { counted } from '@/libs/text/words';
+import { counted, listed } from '@/libs/text/words';
 
 import type { MergePlan } from './merge';
-import { KINDS, total, type Counts, type Kind } from './records';
+import { KINDS, total, type Counts, type Kind } from '@/libs/records/records';
 
 const SINGULAR: Record<Kind, string> = {
   batches: 'batch',
@@ -21,10 +21,6 @@ const PREFERENCE_NAMES: Record<Preference, string> = {
   brixWCF: 'Brix factor',
   calibTempC: 'calibration temperature',
 };
-
-function listed(parts: readonly string[]): string {
-  return [parts.slice(0, -1).join(', '), ...parts.slice(-1)].filter(Boolean).join(' and ');
-}
 
 /** A sentence about so many things, or none if there are none. */
 function about(count: number, thing: string, rest: string): string[] {

@@ -10,7 +10,7 @@ import {
   type Counts,
   type Records,
   type Stamped,
-} from './records';
+} from '@/libs/records/records';
 
 /** One side of a merge. */
 export interface Side extends Records {

@@ -1,5 +1,6 @@
 import { summarise } from '@/libs/journal/summary';
 import type { BatchLog } from '@/libs/records/batch-log';
+import { listed } from '@/libs/text/words';
 import { acceptsBase } from '@/libs/units/limits';
 import type { Units } from '@/libs/units/quantities';
 
@@ -48,6 +49,5 @@ export function fillFromBatch(
   }
 
   if (labels.length === 0) return { values, report: `${batch.name} has no figures for this yet` };
-  const listed = labels.join(', ').replace(/, ([^,]+)$/, ' and $1');
-  return { values: filled, report: `Filled ${listed} from ${batch.name}` };
+  return { values: filled, report: `Filled ${listed(labels)} from ${batch.name}` };
 }

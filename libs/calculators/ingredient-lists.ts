@@ -1,4 +1,5 @@
 import { hopLibrary, searchHops, type Hop } from '@/libs/catalogue/hops';
+import { findEach } from '@/libs/catalogue/links';
 import { maltLibrary, searchMalts } from '@/libs/catalogue/malts';
 import { capitalised, dotted } from '@/libs/text/words';
 import { formatIn } from '@/libs/units/format';
@@ -83,5 +84,5 @@ export const HOP_ADDITIONS = {
     withOwn(searchHops(hopLibrary().items, query).map(hopAddition), query, [
       { name: 'Other hop', caption: 'Your own hop: type its alpha acids' },
     ]),
-  fromBatch: ({ hopIds }) => hopIds.flatMap((id) => hopLibrary().find(id) ?? []).map(hopAddition),
+  fromBatch: ({ hopIds }) => findEach(hopLibrary(), hopIds).map(hopAddition),
 } satisfies ListInput;

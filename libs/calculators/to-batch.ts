@@ -1,10 +1,10 @@
-import type { BatchFields, BatchSeed } from '@/libs/journal/batch-form';
+import { formatSrm } from '@/libs/catalogue/srm-colours';
+import { gravityOrderError, type BatchFields, type BatchSeed } from '@/libs/journal/batch-form';
 import { summarise } from '@/libs/journal/summary';
 import type { BatchLog } from '@/libs/records/batch-log';
-import { format } from '@/libs/units/format';
+import { format, withSymbol } from '@/libs/units/format';
 import { ABV, acceptsBase, GRAVITY, SRM } from '@/libs/units/limits';
-import type { Units } from '@/libs/units/quantities';
-import { exceeds } from '@/libs/units/rounding';
+import type { Quantity, Units } from '@/libs/units/quantities';
 
 import type { Answer, Calculator, Offer } from './declaration';
 
@@ -27,6 +27,10 @@ const FIELD_LABELS = {
 
 const figuresIn = (offer: Offer): [keyof Offer, number][] =>
   Object.entries(offer) as [keyof Offer, number][];
+
+function shown(quantity: Quantity, value: number, units: Units): string {
+  return quantity === 'srm' ? withSymbol(formatSrm(value), 'srm') : format(quantity, value, units);
+}
 
 /** Whether any of its results is something that a batch keeps. */
 export function feedsBatch({ results }: Calculator): boolean {
@@ -52,7 +56,7 @@ export function offerLabel(offer: Offer): string {
 export function offerText(offer: Offer, units: Units): string {
   return figuresIn(offer)
     .map(([figure, value]) => {
-      const text = format(FIGURES[figure].limits.quantity, value, units);
+      const text = shown(FIGURES[figure].limits.quantity, value, units);
       return figure === 'srm' ? text : `${figure.toUpperCase()} ${text}`;
     })
     .join(' and ');
@@ -82,19 +86,22 @@ export function batchChange(log: BatchLog, offer: Offer, units: Units): BatchCha
     value,
   }));
 
-  // A batch under way may take its OG from a reading or its target.
-  const heldOg = stage === 'planned' ? batch.targetOg : summarise(log).figures.og?.sg;
-  const og = offer.og ?? heldOg ?? null;
-  const fg = offer.fg ?? batch[FIGURES.fg[stage]];
+  // A batch under way may take either gravity from its readings.
+  const { figures } = summarise(log);
+  const [heldOg, heldFg] =
+    stage === 'planned'
+      ? [batch.targetOg, batch.targetFg]
+      : [figures.og?.sg ?? null, figures.attenuation ? figures.latest : batch.measuredFg];
+  const { og = heldOg, fg = heldFg } = offer;
   const gravities = 'og' in offer || 'fg' in offer;
-  const risen = gravities && og !== null && fg !== null && exceeds(fg, og);
+  const risen = gravities && gravityOrderError(og, fg, units) !== null;
 
   return {
     fields: Object.fromEntries(changes.map(({ field, value }) => [field, value])),
     lines: changes.map(({ field, quantity, value }) => ({
       label: FIELD_LABELS[field],
-      from: batch[field] === null ? 'Not set' : format(quantity, batch[field], units),
-      to: format(quantity, value, units),
+      from: batch[field] === null ? 'Not set' : shown(quantity, batch[field], units),
+      to: shown(quantity, value, units),
     })),
     error: risen
       ? `This would leave FG ${format('gravity', fg, units)} above OG ${format('gravity', og, units)}. Choose another batch, or edit this one first.`

@@ -1,4 +1,4 @@
-import { groupByBatch, type Records } from '@/libs/backup/records';
+import { groupByBatch, type Records } from '@/libs/records/records';
 import { dayNumber, wallClock } from '@/libs/dates/calendar';
 import type { Batch } from '@/libs/records/batch';
 import { byTime, newestFirst } from '@/libs/records/batch-log';

@@ -9,7 +9,10 @@ import { UNITS } from '@/libs/units/unit-table';
 import { LAST_OG_DAY, OG_WINDOW, originalGravity, type OriginalGravity } from './original-gravity';
 
 /** What was read, and how it is to be corrected. */
-export type Measurement = Omit<Reading, 'id' | 'batchId' | 'takenAt' | 'sg' | 'note' | 'updatedAt'>;
+export type Measurement = Omit<
+  Reading,
+  'id' | 'batchId' | 'takenAt' | 'sg' | 'note' | 'createdAt' | 'updatedAt'
+>;
 
 /** Always starts from what was typed, so a reading can never be corrected twice. */
 export function correctedSg(measurement: Measurement, og: number | null): number {

@@ -46,7 +46,7 @@ export type Flag =
   | { kind: 'steady'; calm: 'steady'; days: number; sg: number };
 
 export interface FlagContext {
-  batch: Pick<Batch, 'brewDate' | 'targetFg'>;
+  batch: Pick<Batch, 'brewDate' | 'targetFg' | 'measuredFg'>;
   figures: Figures;
   style: Pick<Style, 'fgMin'> | undefined;
   yeast: Pick<Yeast, 'attenMin' | 'attenMax' | 'diastatic'> | undefined;
@@ -54,10 +54,17 @@ export interface FlagContext {
 
 /** Every flag that applies. One with no `calm` reason is a warning. */
 export function flagsOf(context: FlagContext): Flag[] {
-  const plateau = plateauOf(context.figures.ferment);
+  const readings = unlessOutdated(context.figures);
+  const plateau = plateauOf(readings);
   const stopped = plateau && (stalled(context, plateau) ?? aboveTarget(context, plateau));
   const flags = [stopped, overAttenuated(context)].filter((flag) => flag !== null);
-  return flags.length > 0 ? flags : steady(context.figures.ferment);
+  return flags.length > 0 ? flags : steady(readings);
+}
+
+/** Readings that a measured FG has left behind say nothing about whether gravity is moving now. */
+function unlessOutdated({ ferment, latest }: Figures): readonly Reading[] {
+  const last = ferment.at(-1);
+  return last && latest !== null && exceeds(Math.abs(last.sg - latest), FLAT.change) ? [] : ferment;
 }
 
 /** Looks back past daily readings, which are never 48 h apart and would hide a stall. */

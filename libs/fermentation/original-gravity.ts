@@ -25,7 +25,7 @@ export function originalGravity(
     return {
       sg: batch.measuredOg,
       source: 'measured',
-      reading: chosenAsOg(batch, readings) ?? early,
+      reading: readings.find((reading) => isChosenOg(batch, reading)) ?? early,
     };
   }
   if (!early && batch.targetOg !== null) {
@@ -43,8 +43,9 @@ export function fermentReadings(
   return og?.reading ? readings.slice(readings.indexOf(og.reading)) : readings;
 }
 
-function chosenAsOg(batch: Batch, readings: readonly Reading[]): Reading | undefined {
-  return readings.find(({ sg, alcoholCorrected }) => sg === batch.measuredOg && !alcoholCorrected);
+/** The choice lapses when the measured OG is changed by hand. */
+export function isChosenOg(batch: Batch, { id, sg }: Reading): boolean {
+  return id === batch.ogReadingId && sg === batch.measuredOg;
 }
 
 function highestEarlyReading(batch: Batch, readings: readonly Reading[]): Reading | null {

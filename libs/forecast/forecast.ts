@@ -24,8 +24,8 @@ const CURVE_POINTS = 24;
 const RUN_ON = 0.25;
 
 export function forecastOf(context: FlagContext, flags: readonly Flag[]): Forecast {
-  const { og, latest, ferment } = context.figures;
-  if (latest !== null && latest !== ferment.at(-1)?.sg) return { kind: 'none', why: 'measured' };
+  const { og, ferment } = context.figures;
+  if (context.batch.measuredFg !== null) return { kind: 'none', why: 'measured' };
   const stopped = flags.map(whyStopped).find((why) => why !== null);
   if (stopped) return { kind: 'none', why: stopped };
   if (!og || !exceeds(og.sg, 1)) return { kind: 'none', why: 'too-early' };

@@ -12,12 +12,17 @@ import { exceeds } from '@/libs/units/rounding';
 import { LITRES_PER_GALLON } from '@/libs/units/unit-table';
 
 /** What the user decides about a batch. */
-export type BatchFields = Omit<Batch, 'id' | 'createdAt' | 'updatedAt'>;
+export type BatchFields = Omit<Batch, 'id' | 'ogReadingId' | 'createdAt' | 'updatedAt'>;
 
 type NumberName = 'volumeL' | 'targetOg' | 'targetFg' | 'measuredOg' | 'measuredFg' | 'abv' | 'srm';
 export type BatchValues = Omit<BatchFields, NumberName> & Record<NumberName, Entry>;
 
-const storedFields = batchSchema.omit({ id: true, createdAt: true, updatedAt: true });
+const storedFields = batchSchema.omit({
+  id: true,
+  ogReadingId: true,
+  createdAt: true,
+  updatedAt: true,
+});
 const NO_RESULTS = { measuredOg: null, measuredFg: null, abv: null, srm: null };
 
 export function batchFormSchema(units: Units): FormSchema<BatchValues, BatchFields> {

@@ -1,4 +1,5 @@
 import { hopLibrary, hopSearchFields } from '@/libs/catalogue/hops';
+import { findEach } from '@/libs/catalogue/links';
 import { styleLibrary, styleSearchFields } from '@/libs/catalogue/styles';
 import { yeastLibrary, yeastSearchFields } from '@/libs/catalogue/yeasts';
 import type { Batch } from '@/libs/records/batch';
@@ -28,7 +29,7 @@ const withoutChildren = oncePer((batch: Batch): BatchLog => ({
 const searchLogs = createSearch<BatchLog>(({ batch, readings, photos, tastings }) => {
   const style = styleLibrary().find(batch.styleId);
   const yeast = yeastLibrary().find(batch.yeastId);
-  const hops = batch.hopIds.flatMap((id) => hopLibrary().find(id) ?? []);
+  const hops = findEach(hopLibrary(), batch.hopIds);
   const linked = [
     style && styleSearchFields(style),
     yeast && yeastSearchFields(yeast),

@@ -2,7 +2,11 @@ import { z } from 'zod/v3';
 
 import type { Instant } from '@/libs/dates/calendar';
 import { correctedSg, fermentationHasStarted } from '@/libs/fermentation/corrections';
-import { originalGravity, type OriginalGravity } from '@/libs/fermentation/original-gravity';
+import {
+  isChosenOg,
+  originalGravity,
+  type OriginalGravity,
+} from '@/libs/fermentation/original-gravity';
 import { askForNumber, type FormSchema } from '@/libs/forms/fields';
 import type { Batch } from '@/libs/records/batch';
 import { withoutRecord, type BatchLog } from '@/libs/records/batch-log';
@@ -35,15 +39,18 @@ const valuesSchema = z.object({
 export type ReadingValues = z.infer<typeof valuesSchema>;
 
 export interface ReadingOutput {
-  fields: Omit<Reading, 'id' | 'batchId' | 'updatedAt'>;
+  fields: Omit<Reading, 'id' | 'batchId' | 'createdAt' | 'updatedAt'>;
   /** A new measured OG for the batch: the one that the form had to ask for, or this reading. */
   measuredOg: number | null;
+  isOg: boolean;
 }
 
 export interface ReadingContext {
   batch: Batch;
   /** The batch's OG without the reading in hand. */
   og: OriginalGravity | null;
+  /** The reading in hand was chosen as the OG, so changing it changes the OG. */
+  isOg: boolean;
   /** The current units, with the instrument's scale and this reading's Brix factor. */
   units: Units;
   calibTempC: number;
@@ -60,6 +67,7 @@ export function readingContext(
   return {
     batch,
     og: originalGravity(batch, withoutRecord(readings, id)),
+    isOg: saved !== undefined && isChosenOg(batch, saved),
     units: { ...units, brixWCF: saved?.brixWCF ?? units.brixWCF },
     calibTempC: saved?.calibTempC ?? calibTempC,
   };
@@ -88,11 +96,13 @@ export interface CorrectionState {
 export function correctionState(values: ReadingValues, context: ReadingContext): CorrectionState {
   const read = readEntry(values.gravity, GRAVITY, context.units);
   const { value: sg = null, typed = undefined } = 'error' in read ? {} : read;
-  const refractometer = (typed?.unit ?? context.units.gravityUnit) === 'brix';
+  const brix = (typed?.unit ?? context.units.gravityUnit) === 'brix';
   const started =
     sg !== null &&
     fermentationHasStarted(context.batch, context.og, { sg, takenAt: values.takenAt });
-  const skewed = refractometer && (started || values.correctAlcohol === true);
+  // Turning the alcohol correction off says that the instrument is a Brix hydrometer.
+  const refractometer = brix && values.correctAlcohol !== false;
+  const skewed = brix && !context.isOg && (started || values.correctAlcohol !== null);
   return {
     refractometer,
     skewed,
@@ -104,7 +114,7 @@ export function correctionState(values: ReadingValues, context: ReadingContext):
 export function readingFormSchema(
   context: ReadingContext,
 ): FormSchema<ReadingValues, ReadingOutput> {
-  const { og, units, calibTempC } = context;
+  const { og, isOg, units, calibTempC } = context;
   return valuesSchema.transform((values, issues) => {
     const fail = (name: keyof ReadingValues, message: string): null => {
       issues.addIssue({ code: 'custom', path: [name], message });
@@ -161,10 +171,8 @@ export function readingFormSchema(
       calibTempC,
     };
     const sg = correctedSg(measurement, og?.sg ?? measuredOg);
-    return {
-      fields: { ...measurement, sg, takenAt: values.takenAt, note: values.note },
-      measuredOg,
-    };
+    const fields = { ...measurement, sg, takenAt: values.takenAt, note: values.note };
+    return { fields, measuredOg: isOg ? sg : measuredOg, isOg };
   });
 }
 
@@ -190,7 +198,8 @@ export function readingValues(reading: Reading, context: ReadingContext): Readin
     originalBrix: null,
     note: reading.note,
   };
-  const turnedOff = !reading.alcoholCorrected && correctionState(values, context).skewed;
+  const { refractometer, skewed } = correctionState(values, context);
+  const turnedOff = refractometer && !reading.alcoholCorrected && (skewed || reading.corrected);
   return turnedOff ? { ...values, correctAlcohol: false } : values;
 }
 
@@ -206,5 +215,5 @@ export function rawDigits({ rawValue, rawUnit }: Reading): string {
 export function asOriginalGravity({ fields }: ReadingOutput): ReadingOutput {
   const wort = { ...fields, alcoholCorrected: false };
   const sg = correctedSg(wort, null);
-  return { fields: { ...wort, sg }, measuredOg: sg };
+  return { fields: { ...wort, sg }, measuredOg: sg, isOg: true };
 }

@@ -1,7 +1,7 @@
 import { figuresOf, samplesToCheck } from '@/libs/fermentation/figures';
 import { abv } from '@/libs/formulas/alcohol';
 import { apparentAttenuation } from '@/libs/formulas/attenuation';
-import { byTime, withRecord, type BatchLog } from '@/libs/records/batch-log';
+import type { BatchLog } from '@/libs/records/batch-log';
 import type { Reading } from '@/libs/records/reading';
 import { dotted } from '@/libs/text/words';
 import { format } from '@/libs/units/format';
@@ -9,6 +9,7 @@ import { GRAVITY } from '@/libs/units/limits';
 import type { Units } from '@/libs/units/quantities';
 
 import type { ReadingOutput } from './reading-form';
+import { withReading } from './with-reading';
 
 interface ReadingPreview {
   /** "Saves as 1.021 · 66 % attenuation · 5.4 % ABV". */
@@ -22,18 +23,15 @@ interface ReadingPreview {
 export function previewReading(
   log: BatchLog,
   id: string,
-  { fields, measuredOg }: ReadingOutput,
+  output: ReadingOutput,
   units: Units,
 ): ReadingPreview {
-  const reading = { ...fields, id, batchId: log.batch.id, updatedAt: fields.takenAt };
-  const readings = byTime(withRecord(log.readings, reading));
-  const figures = figuresOf(
-    { ...log.batch, measuredOg: measuredOg ?? log.batch.measuredOg },
-    readings,
-  );
+  const { fields: reading } = output;
+  const { batch, readings } = withReading(log, id, output);
+  const isThis = (other: Reading): boolean => other.id === id;
+  const figures = figuresOf(batch, readings);
   const og = figures.og?.sg ?? 0;
-  const fermented =
-    reading.sg < og && reading !== figures.og?.reading && figures.ferment.includes(reading);
+  const fermented = reading.sg < og && figures.ferment.some(isThis);
 
   const tooLow = reading.alcoholCorrected && reading.sg < GRAVITY.min;
   const risen = samplesToCheck(figures).has(id) ? 'This one is higher, so check the sample.' : null;
@@ -46,6 +44,6 @@ export function previewReading(
     doubt: tooLow
       ? 'This is lower than beer goes. If you used a hydrometer, turn the correction off.'
       : risen,
-    before: readings[readings.indexOf(reading) - 1],
+    before: readings[readings.findIndex(isThis) - 1],
   };
 }

@@ -16,8 +16,10 @@ function sortedBy<T>(records: readonly T[], key: (record: T) => string): T[] {
   return [...records].sort((a, b) => (key(a) < key(b) ? -1 : key(a) > key(b) ? 1 : 0));
 }
 
-export function byTime<T extends Reading | Photo>(records: readonly T[]): T[] {
-  return sortedBy(records, ({ takenAt }) => takenAt);
+export function byTime<T extends { takenAt: string; createdAt?: string }>(
+  records: readonly T[],
+): T[] {
+  return sortedBy(records, ({ takenAt, createdAt = '' }) => takenAt + createdAt);
 }
 
 export function byDate(tastings: readonly Tasting[]): Tasting[] {

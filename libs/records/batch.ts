@@ -23,6 +23,8 @@ export const batchSchema = z.object({
   targetOg: measure.nullable(),
   targetFg: measure.nullable(),
   measuredOg: measure.nullable(),
+  /** The reading that "Use as OG" took the measured OG from. */
+  ogReadingId: id.nullable(),
   measuredFg: measure.nullable(),
   /** Set by hand or from a calculator; it overrides the computed figure. */
   abv: measure.nullable(),

@@ -19,6 +19,8 @@ export const readingSchema = z.object({
   brixWCF: measure.positive(),
   calibTempC: measure,
   note,
+  /** Orders readings that were taken in the same minute. */
+  createdAt: instant,
   updatedAt: instant,
 });
 

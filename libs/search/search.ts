@@ -36,6 +36,8 @@ interface ItemIndex {
 
 /** The shortest query word that may match inside a longer word. */
 const INFIX_LENGTH = 3;
+/** In free text, a word with punctuation inside it, such as "W-34/70", is found as a name is. */
+const LONGEST_CODE = 30;
 
 /** A search that is blind to case, accents, punctuation and word order. Items are indexed once. */
 export function createSearch<Item extends object>(
@@ -67,11 +69,15 @@ function indexItem({ names, aliases = [], details = [] }: SearchFields): ItemInd
   const aliasWords = [...aliases, ...spelledOut].map(foldWords);
   const nameIndex = indexNames(nameWords);
   const aliasIndex = indexNames([...nameWords, ...aliasWords]);
+  const prose = details.join(' ');
+  const codes = prose
+    .split(/\s/)
+    .filter((word) => word.length <= LONGEST_CODE && /\w\W\w/.test(word));
   return {
     names: nameIndex,
     aliases: aliasIndex,
     words: [...nameWords, ...aliasWords].flat().join(' '),
-    everything: `${aliasIndex.tails} ${foldWords(details.join(' ')).join(' ')}`,
+    everything: `${aliasIndex.tails} ${foldWords(prose).join(' ')}${indexNames(codes.map(foldWords)).tails}`,
     literal: names.join(' '),
   };
 }
@@ -97,7 +103,7 @@ function ranker(words: string[]): (index: ItemIndex) => number {
         (word) =>
           text.includes(` ${word}`) || (word.length >= INFIX_LENGTH && inner.includes(word)),
       );
-    if (!found(everything) && !aliases.tails.includes(start)) return -1;
+    if (!found(everything) && !everything.includes(start)) return -1;
 
     if (names.whole.includes(exact)) return 0;
     const inNames = startsEvery(names.tails);

@@ -29,7 +29,8 @@ export function readAmount(
   if (limits.quantity === 'gravity') return readDegrees(typed, unit, limits, range);
 
   const { amount, asThousands } = typed;
-  if (asThousands !== null) {
+  // Nobody means a thousand in a field that stops short of a hundred, such as the Brix factor.
+  if (asThousands !== null && isWithin(100, unit, limits)) {
     const decimal = String(amount).replace('.', groupMark === '.' ? ',' : '.');
     return { error: `This could mean ${asThousands} or ${decimal}. Type one of those.` };
   }

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { APPLICATION_ID } from '@/libs/backup/file-checks';
 import type { Side } from '@/libs/backup/merge';
-import type { StoredRecords } from '@/libs/backup/records';
+import type { StoredRecords } from '@/libs/records/records';
 import type { Instant } from '@/libs/dates/calendar';
 import { Problem } from '@/libs/errors/problem';
 import { instant } from '@/libs/records/common';

@@ -2,7 +2,7 @@ import { describeMerge, describeSettings, restoreGaps } from '@/libs/backup/back
 import { checkHeader, HEADER_BYTES } from '@/libs/backup/file-checks';
 import type { MergePlan } from '@/libs/backup/merge';
 import { offerSettings, type SettingsOffer } from '@/libs/backup/merge-settings';
-import { countsOf, type Counts } from '@/libs/backup/records';
+import { countsOf, type Counts } from '@/libs/records/records';
 import type { Instant } from '@/libs/dates/calendar';
 import { rethrowStorageError } from '@/libs/errors/problem';
 import type { Settings } from '@/libs/records/settings';

@@ -1,5 +1,5 @@
-import { editTime } from '@/libs/backup/edit-time';
-import { notAmong, type Stamped } from '@/libs/backup/records';
+import { editTime } from '@/libs/records/edit-time';
+import { notAmong, type Stamped } from '@/libs/records/records';
 import { Problem } from '@/libs/errors/problem';
 import { followOriginalGravity } from '@/libs/fermentation/corrections';
 import { byDate, byTime, type BatchLog } from '@/libs/records/batch-log';

@@ -1,7 +1,8 @@
 import { inView } from '@/libs/journal/batch-views';
 import type { Batch } from '@/libs/records/batch';
 import { byDate, byTime, newestFirst, type BatchLog } from '@/libs/records/batch-log';
-import type { Listing, Repository } from '@/services/repository';
+import { groupByBatch } from '@/libs/records/records';
+import type { Repository } from '@/services/repository';
 
 import { EMPTY_JOURNAL, type JournalCore, type JournalState } from './journal-state';
 
@@ -75,15 +76,16 @@ async function withLogsOf(
   const photos = await repository.photos.list(idsOf(batches));
   const tastings = await repository.tastings.list(idsOf(batches));
 
+  const readingsOf = groupByBatch(byTime(readings.records));
+  const photosOf = groupByBatch(byTime(photos.records));
+  const tastingsOf = groupByBatch(byDate(tastings.records));
   const logs = new Map(state.logs);
   for (const batch of batches) {
-    const own = <Child extends { batchId: string }>({ records }: Listing<Child>): Child[] =>
-      records.filter(({ batchId }) => batchId === batch.id);
     logs.set(batch.id, {
       batch,
-      readings: byTime(own(readings)),
-      photos: byTime(own(photos)),
-      tastings: byDate(own(tastings)),
+      readings: readingsOf.get(batch.id) ?? [],
+      photos: photosOf.get(batch.id) ?? [],
+      tastings: tastingsOf.get(batch.id) ?? [],
     });
   }
   const unreadable =

@@ -1,6 +1,7 @@
 import { now } from '@/libs/dates/calendar';
 import type { BatchFields } from '@/libs/journal/batch-form';
 import type { ReadingOutput } from '@/libs/journal/reading-form';
+import { withReading } from '@/libs/journal/with-reading';
 import { withoutRecord, withRecord } from '@/libs/records/batch-log';
 import type { TastingFields } from '@/libs/tasting/tasting-form';
 
@@ -39,7 +40,7 @@ export function recordActions(core: JournalCore): RecordActions {
 
   return {
     createBatch(id, fields, draftId) {
-      const batch = { ...fields, id, createdAt: now(), updatedAt: now() };
+      const batch = { ...fields, id, ogReadingId: null, createdAt: now(), updatedAt: now() };
       const log = { batch, readings: [], photos: [], tastings: [] };
       return inTurn(() => commitLog(core, undefined, log, draftId));
     },
@@ -58,16 +59,13 @@ export function recordActions(core: JournalCore): RecordActions {
         );
       }),
 
-    saveReading: (key, { fields, measuredOg }, draftId) =>
+    saveReading: (key, reading, draftId) =>
       change(
         key.batchId,
         (log) => {
-          const readings = withRecord(log.readings, { ...fields, ...key, updatedAt: now() });
-          if (readings.length > log.readings.length) needRoom(log, 'readings');
-          return {
-            readings,
-            batch: measuredOg === null ? log.batch : { ...log.batch, measuredOg },
-          };
+          const after = withReading(log, key.id, reading);
+          if (after.readings.length > log.readings.length) needRoom(log, 'readings');
+          return after;
         },
         draftId,
       ),

@@ -1,5 +1,5 @@
 import { planMerge, type MergePlan } from '@/libs/backup/merge';
-import type { StoredRecords } from '@/libs/backup/records';
+import type { StoredRecords } from '@/libs/records/records';
 import { rethrowStorageError } from '@/libs/errors/problem';
 import { readRecords, saveRecords } from '@/services/all-records';
 import type { BackupFile, OnProgress } from '@/services/backup/backup-file';

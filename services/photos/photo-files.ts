@@ -52,6 +52,9 @@ export const photoFiles: PhotoFiles = {
     return photos.exists ? photos.list().map(({ name }) => `${PHOTO_FOLDER}/${name}`) : [];
   },
 
+  outlivedRestart: (temporaryUri) =>
+    temporaryUri.startsWith(Paths.cache.uri) && new File(temporaryUri).exists,
+
   discard(temporaryUri) {
     // Only ever our own copy, never a file in the user's library.
     if (temporaryUri.startsWith(Paths.cache.uri)) deleteIfThere(new File(temporaryUri));

@@ -12,6 +12,8 @@ export interface PhotoFiles {
   /** Does nothing if the file is missing. */
   remove: (path: string) => Promise<void>;
   list: () => Promise<string[]>;
+  /** Whether a temporary image from before the app was last started is still there. */
+  outlivedRestart: (temporaryUri: string) => boolean;
   /** Lets go of a temporary image. */
   discard: (temporaryUri: string) => void;
 }

@@ -58,5 +58,8 @@ export const photoFiles: PhotoFiles = {
     return names.map((name) => `${PHOTO_FOLDER}/${name}`);
   },
 
+  // An object URL dies with its page.
+  outlivedRestart: () => false,
+
   discard: (temporaryUri) => URL.revokeObjectURL(temporaryUri),
 };

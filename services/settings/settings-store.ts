@@ -1,4 +1,4 @@
-import { editTime } from '@/libs/backup/edit-time';
+import { editTime } from '@/libs/records/edit-time';
 import { preferencesIn, type Settings } from '@/libs/records/settings';
 import { observable, type Observable } from '@/libs/state/observable';
 import { createQueue } from '@/libs/state/queue';

@@ -14,6 +14,7 @@ const MIGRATIONS = [
      targetOg REAL,
      targetFg REAL,
      measuredOg REAL,
+     ogReadingId TEXT,
      measuredFg REAL,
      abv REAL,
      srm REAL,
@@ -38,6 +39,7 @@ const MIGRATIONS = [
      brixWCF REAL NOT NULL,
      calibTempC REAL NOT NULL,
      note TEXT NOT NULL,
+     createdAt TEXT NOT NULL,
      updatedAt TEXT NOT NULL
    );
    CREATE TABLE photos (

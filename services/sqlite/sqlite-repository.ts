@@ -1,4 +1,4 @@
-import { KINDS } from '@/libs/backup/records';
+import { KINDS } from '@/libs/records/records';
 import { rethrowStorageError } from '@/libs/errors/problem';
 import { createQueue } from '@/libs/state/queue';
 import type { Repository } from '@/services/repository';

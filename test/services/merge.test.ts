@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { changesJournal, planMerge } from '@/libs/backup/merge';
-import { KINDS } from '@/libs/backup/records';
+import { KINDS } from '@/libs/records/records';
 import { aBatch, aPhoto, aReading, aTasting, onDay } from '@/test/support/records';
 
 /** Some of five records, each at one of three edits. The same edit is the same on both sides. */

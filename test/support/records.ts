@@ -36,6 +36,7 @@ export const aBatch = (fields: Partial<Batch> = {}): Batch => ({
   targetOg: null,
   targetFg: null,
   measuredOg: null,
+  ogReadingId: null,
   measuredFg: null,
   abv: null,
   srm: null,
@@ -62,6 +63,7 @@ export const aReading = (day: number, sg: number, fields: Partial<Reading> = {})
   brixWCF: 1.04,
   calibTempC: 20,
   note: '',
+  createdAt: SAVED,
   updatedAt: SAVED,
   ...fields,
 });

@@ -3,21 +3,17 @@ import type { ReactNode } from 'react';
 
 import { useOpen } from '@/app/navigation/use-open';
 import { IconButton } from '@/components/buttons/IconButton';
+import type { Status } from '@/libs/records/batch';
 import type { BatchLog } from '@/libs/records/batch-log';
-import { counted } from '@/libs/text/words';
+import { capitalised, counted } from '@/libs/text/words';
 import { useJournal } from '@/providers/journal';
 import { useMessages } from '@/providers/messages';
-import { useCsvExport } from '@/providers/transfers';
-
-/** iOS would present the folder picker on the fading dialog, and take it away with it. */
-const DIALOG_GONE_MS = 600;
 
 export function BatchMenu({ log }: { log: BatchLog }): ReactNode {
   const navigation = useNavigation();
   const open = useOpen();
   const journal = useJournal();
-  const { ask, attempt } = useMessages();
-  const exportCsv = useCsvExport(log);
+  const { ask, attempt, toast } = useMessages();
   const { batch, readings, photos, tastings } = log;
 
   async function remove(): Promise<void> {
@@ -32,22 +28,31 @@ export function BatchMenu({ log }: { log: BatchLog }): ReactNode {
     await attempt(journal.deleteBatch(batch.id), 'Couldn’t delete the batch. It is unchanged.');
   }
 
+  async function moveTo(status: Status): Promise<void> {
+    const set = (next: Status): Promise<boolean> =>
+      attempt(journal.updateBatch(batch.id, { status: next }));
+    if (!(await set(status))) return;
+    toast({
+      text: `Moved to ${capitalised(status)}`,
+      action: { label: 'Undo', run: () => void set(batch.status) },
+    });
+  }
+
   async function show(): Promise<void> {
     const status = batch.status === 'archived' ? 'packaged' : 'archived';
-    const csv = {
-      label: 'Export readings as CSV',
-      kind: 'tonal',
-      run: () => void setTimeout(exportCsv, DIALOG_GONE_MS),
-    } as const;
     const chosen = await ask({
       title: batch.name,
       actions: [
         { label: 'Brew again', kind: 'tonal', run: () => open('NewBatch', { again: batch.id }) },
-        ...(readings.length > 0 ? [csv] : []),
         {
-          label: status === 'archived' ? 'Archive' : 'Take out of the archive',
+          label: 'All readings and export',
           kind: 'tonal',
-          run: () => void attempt(journal.updateBatch(batch.id, { status })),
+          run: () => open('Readings', { batchId: batch.id }),
+        },
+        {
+          label: status === 'archived' ? 'Archive' : 'Move back to Packaged',
+          kind: 'tonal',
+          run: () => void moveTo(status),
         },
         { label: 'Delete batch', kind: 'danger', run: () => void remove() },
       ],

@@ -7,6 +7,7 @@ import { Columns } from '@/components/layout/Columns';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
 import { hopLibrary } from '@/libs/catalogue/hops';
+import { findEach } from '@/libs/catalogue/links';
 import { formatSrm } from '@/libs/catalogue/srm-colours';
 import { yeastLibrary, yeastTitle } from '@/libs/catalogue/yeasts';
 import type { Batch } from '@/libs/records/batch';
@@ -49,7 +50,7 @@ function Targets({ batch: { targetOg, targetFg, srm } }: Props): ReactNode {
 
 function Ingredients({ batch }: Props): ReactNode {
   const open = useOpen();
-  const hops = batch.hopIds.flatMap((id) => hopLibrary().find(id) ?? []);
+  const hops = findEach(hopLibrary(), batch.hopIds);
   const yeast = yeastLibrary().find(batch.yeastId);
   const text = batch.ingredientText.trim();
   if (hops.length === 0 && !yeast && !text) return null;

@@ -10,7 +10,7 @@ import { Text } from '@/components/text/Text';
 import { describeCount, describeSettings, mergeNotes } from '@/libs/backup/backup-text';
 import { formatBytes } from '@/libs/backup/file-text';
 import { changesJournal } from '@/libs/backup/merge';
-import { KINDS } from '@/libs/backup/records';
+import { KINDS } from '@/libs/records/records';
 import { formatMoment } from '@/libs/dates/format';
 import { formatCount } from '@/libs/text/words';
 import { themedStyles } from '@/providers/theme';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Columns } from '@/components/layout/Columns';
 import { Text } from '@/components/text/Text';
-import { countsOf, KINDS, recordsOf } from '@/libs/backup/records';
+import { countsOf, KINDS, recordsOf } from '@/libs/records/records';
 import { capitalised, formatCount } from '@/libs/text/words';
 import { useBatches, useJournalState } from '@/providers/journal';
 import { themedStyles } from '@/providers/theme';

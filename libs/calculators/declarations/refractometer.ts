@@ -27,12 +27,11 @@ export const refractometerCalculator = declareCalculator({
   },
   compute({ og, read }, units) {
     const original = format('gravity', og, { ...units, ...BRIX });
-    // Wort that reads as it did at first holds no alcohol to correct for.
     const started = format('gravity', read, { ...units, ...BRIX }) !== original;
     if (started && read > og) {
       return { refuse: 'read', because: `Brix falls as beer ferments. Enter ${original} or less.` };
     }
-    const sg = started ? Math.min(read, alcoholCorrectedSg(og, read)) : og;
+    const sg = started ? alcoholCorrectedSg(og, read) : og;
     if (realExtract(og, sg) < 0) {
       return {
         refuse: 'read',

@@ -69,3 +69,9 @@ describe('filling from a batch', () => {
     ]);
   });
 });
+
+test('an OG below the latest reading is refused, and a very dark colour shows as 40+', () => {
+  const log = aLog({}, readingsOn({ 0: 1.06, 4: 1.03 }));
+  expect(batchChange(log, { og: 1.012 }, METRIC).error).toMatch(/FG 1.030 above OG 1.012/);
+  expect(plain(batchChange(log, { srm: 52 }, METRIC).lines[0].to)).toBe('40+ SRM');
+});

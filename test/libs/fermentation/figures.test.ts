@@ -38,7 +38,10 @@ test('wort from before the OG reading takes no part', () => {
   const result = figures({}, { 0: 1.04, 1: 1.05, 5: 1.02 });
   expect(result.ferment.map(({ sg }) => sg)).toEqual([1.05, 1.02]);
   expect(samplesToCheck(result).size).toBe(0);
-  expect(figures({ measuredOg: 1.06 }, { 0: 1.05, 3: 1.06, 5: 1.02 }).ferment).toHaveLength(2);
+  expect(
+    figures({ measuredOg: 1.06, ogReadingId: 'batch-3-1.06' }, { 0: 1.06, 3: 1.06, 5: 1.02 })
+      .ferment,
+  ).toHaveLength(2);
 });
 
 test.each([
@@ -144,4 +147,12 @@ test('an alcohol-corrected reading follows the OG and never becomes it', () => {
     4,
   );
   expect(followOriginalGravity(aBatch(), [brix])[0]).toBe(brix);
+});
+
+test.each([
+  ['wort that has not moved', 1.07, 17.7, 1.07],
+  ['wort above its target', 1.05, 15, 1.0586],
+])('the alcohol correction leaves %s alone', (_, targetOg, rawValue, sg) => {
+  const brix = aReading(3, 1, { rawValue, rawUnit: 'brix', alcoholCorrected: true });
+  expect(followOriginalGravity(aBatch({ targetOg }), [brix])[0].sg).toBeCloseTo(sg, 3);
 });

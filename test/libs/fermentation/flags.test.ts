@@ -59,6 +59,12 @@ test.each([
     ['over-attenuated diastatic'],
   ],
   ['level for 72 h', {}, { 0: 1.05, 9: 1.011, 12: 1.01 }, ['steady steady']],
+  [
+    'a plateau that a measured FG has left behind',
+    { measuredFg: 1.018, targetFg: 1.01 },
+    { 0: 1.06, 5: 1.03, 8: 1.03 },
+    [],
+  ],
 ])('%s', (_, batch, days, expected) => {
   expect(flagsOf(batch, days).map(({ kind, calm }) => `${kind} ${calm ?? ''}`.trim())).toEqual(
     expected,

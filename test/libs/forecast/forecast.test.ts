@@ -123,6 +123,7 @@ test.each([
   ['steady', 'three level days', '0:50 2:25 5:11 8:11', {}],
   ['steady', 'a stop at a high target', '0:60 2:35 4:30 6:30', { targetFg: 1.03 }],
   ['measured', 'a measured FG', '0:50 2:30 4:15', { measuredFg: 1.01 }],
+  ['measured', 'the last reading as the measured FG', '0:50 2:30 4:15', { measuredFg: 1.015 }],
 ])('says %s for %s', (why, _, text, fields) => {
   expect(forecast(log(text), fields)).toEqual({ kind: 'none', why });
 });

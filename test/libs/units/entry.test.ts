@@ -169,3 +169,10 @@ test('the top of a range can be typed as the message gives it', () => {
     }),
   );
 });
+
+test('what a field shows can be typed back in on the same device', () => {
+  const grain = { quantity: 'mass', min: 0, max: 500 };
+  expect(entryText(4.536, grain, GERMAN)).toBe('4,536');
+  expect(read('4,536', grain, GERMAN)).toBe(4.536);
+  expect(read('1.040', { quantity: 'factor', min: 0.9, max: 1.2 }, GERMAN)).toBe(1.04);
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/use-open';
 import { device } from '@/test/stand-ins/device';
@@ -225,4 +226,12 @@ test('Brew again copies the recipe and none of the results', async () => {
   expect([...(await stored('readings')), ...(await stored('tastings'))]).toHaveLength(2);
   await tap('Back');
   see('Harbour Light');
+});
+
+test('a picker works with a screen reader on', async () => {
+  const reader = jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+  await launch('/batches/new');
+  reader.mockResolvedValue(false);
+  await pick('Style', 'Search styles', 'kolsch', 'Kölsch');
+  expect(control('Style: Kölsch')).toBeOnTheScreen();
 });

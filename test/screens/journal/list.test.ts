@@ -1,5 +1,5 @@
 import * as forecast from '@/libs/forecast/forecast';
-import { dontSee, fill, launch, see, settle, shownTexts, tap } from '@/test/support/phone';
+import { fill, launch, see, settle, shownTexts, tap } from '@/test/support/phone';
 import { aLog, aReading, aTasting, readingsOn } from '@/test/support/records';
 import { store } from '@/test/support/storage';
 
@@ -29,6 +29,7 @@ beforeEach(() =>
         status: 'packaged',
         brewDate: '2026-12-01',
         mashNotes: 'Decoction',
+        ingredientText: 'W-34/70 and US05',
       },
       [],
       [aTasting({ batchId: 'old', score: 41, aroma: 'Marmalade' })],
@@ -70,6 +71,8 @@ test('search covers name, style, ingredients and every note', async () => {
     kölsch: 'Spring Pils',
     ekg: 'Harbour Light',
     decoction: 'Old Faithful',
+    '3470': 'Old Faithful',
+    'US-05': 'Old Faithful',
     garage: 'Harbour Light',
     marmalade: 'Old Faithful',
   };

@@ -7,7 +7,7 @@ import { File, Paths } from '@/test/stand-ins/expo-file-system';
 import { addPhoto } from '@/test/support/journal-steps';
 import { control, dontSee, fill, launch, relaunch, see, tap } from '@/test/support/phone';
 import { aLog, aPhoto } from '@/test/support/records';
-import { cameraPhoto, store, stored } from '@/test/support/storage';
+import { cameraPhoto, failing, store, stored } from '@/test/support/storage';
 
 const cached = () => fs.readdirSync(Paths.cache.path).filter((name) => name.endsWith('.jpg'));
 
@@ -115,11 +115,17 @@ describe('when the app is killed', () => {
     expect(await stored('drafts')).toEqual([]);
   });
 
-  test('at the caption, the photo is added with what was typed', async () => {
-    device.nextPick = await cameraPhoto();
-    await tap('Add photo', 'Camera');
-    await fill({ Caption: 'First p' });
-    await relaunch();
-    expect(await stored('photos')).toMatchObject([{ caption: 'First p' }]);
-  });
+  test.each(['First p', 'x'.repeat(201)])(
+    'at the caption, the photo is added with what fits: %#',
+    async (typed) => {
+      device.nextPick = await cameraPhoto();
+      await tap('Add photo', 'Camera');
+      await fill({ Caption: typed });
+      const mend = failing(/^sql INSERT INTO photos/, 'disk I/O error');
+      await relaunch();
+      mend();
+      await relaunch();
+      expect(await stored('photos')).toMatchObject([{ caption: typed.slice(0, 200) }]);
+    },
+  );
 });

@@ -261,3 +261,36 @@ test('2,000 readings are listed a screenful at a time, and one more is refused',
   see('A batch holds at most 2,000 readings. Delete one to add another.');
   expect(await stored('readings')).toHaveLength(2000);
 });
+
+test('mending the reading that was made the OG mends the OG', async () => {
+  await openBatch({ brewDate: '2027-03-21' });
+  await addReading('15.2', undefined, 'Brix');
+  await tap(/^Day 0/, 'Use as OG', 'Set the OG', /^Day 0/);
+  await fill({ Gravity: '12.5' });
+  await tap('Save reading');
+  chip(/^OG 1.048/);
+  expect(await stored('readings')).toMatchObject([{ alcoholCorrected: false }]);
+});
+
+test('Undo keeps the order of readings taken in the same minute', async () => {
+  await openBatch({ measuredOg: 1.05 });
+  await addReading('1.021');
+  await addReading('1.012');
+  await tap('1.021', 'Delete reading', 'Undo');
+  await relaunch('/batches/batch');
+  chip(/^Latest 1.012/);
+});
+
+test('a Brix hydrometer can be corrected for temperature', async () => {
+  await openBatch({ measuredOg: 1.048 });
+  await tap('Add reading', 'Brix');
+  await fill({ Gravity: '6.5', 'Sample temperature': '40' });
+  await tap(
+    'Correct for alcohol',
+    'Correct for temperature',
+    'Save reading',
+    /^Day 20/,
+    'Save reading',
+  );
+  chip(/^Latest 1.031/);
+});

@@ -106,7 +106,7 @@ test('readings export for one batch from its menu and its list, and for all from
   await tap('Export readings as CSV');
   see(/^Saved readings-a-2027-03-21.*\.csv$/);
   expect(batchesInFile()).toBe('"a""a"');
-  await tap('Back', 'More actions', 'Export readings as CSV');
+  await tap('Back', 'More actions', 'All readings and export', 'Export readings as CSV');
   await settle(900);
   expect(batchesInFile()).toBe('"a""a"');
   await tap('Settings', /^Export readings as CSV/);
