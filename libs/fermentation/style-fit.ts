@@ -5,17 +5,21 @@ import { roundTo } from '@/libs/units/rounding';
 import { UNITS, type Unit } from '@/libs/units/unit-table';
 
 import type { Figures } from './figures';
+import type { Flag } from './flags';
 
 export type Verdict = 'inside' | 'above' | 'below' | 'unfinished';
 
 /** Null where there is no style or no figure to judge. */
 export type StyleFit = Record<'og' | 'latest' | 'attenuation' | 'abv', Verdict | null>;
 
-export function styleFit(batch: Batch, figures: Figures, style: Style | undefined): StyleFit {
+export function styleFit(
+  batch: Batch,
+  { figures, style, flags }: { figures: Figures; style: Style | undefined; flags: Flag[] },
+): StyleFit {
   if (!style) return { og: null, latest: null, attenuation: null, abv: null };
 
-  const fermenting =
-    (batch.status === 'brewing' || batch.status === 'fermenting') && batch.measuredFg === null;
+  const stopped = flags.some(({ calm }) => calm !== 'not-started') || batch.measuredFg !== null;
+  const fermenting = (batch.status === 'brewing' || batch.status === 'fermenting') && !stopped;
   const unless = (unfinished: Verdict, verdict: Verdict | null): Verdict | null =>
     fermenting && verdict === unfinished ? 'unfinished' : verdict;
 

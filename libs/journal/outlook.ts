@@ -4,10 +4,11 @@ import { oncePer } from '@/libs/state/once-per';
 
 import { summarise } from './summary';
 
-/** A batch's forecast, or null once the beer has left the fermenter. */
+/** A batch's forecast, or null if the beer has left the fermenter or a banner says why there is none. */
 export const outlookOf = oncePer((log: BatchLog): Forecast | null => {
   const { batch } = log;
   if (batch.status === 'packaged' || batch.status === 'archived') return null;
   const summary = summarise(log);
-  return forecastOf({ batch, ...summary }, summary.flags);
+  const forecast = forecastOf({ batch, ...summary }, summary.flags);
+  return forecast.kind === 'none' && summary.flags.length > 0 ? null : forecast;
 });

@@ -27,9 +27,9 @@ function look(verdict: Verdict | null, source = ''): Look {
 
 export function BatchChips({ log }: { log: BatchLog }): ReactNode {
   const units = useUnits();
-  const { figures, style } = summarise(log);
-  const { og, latest, attenuation, abv } = figures;
-  const fit = styleFit(log.batch, figures, style);
+  const summary = summarise(log);
+  const { og, latest, attenuation, abv } = summary.figures;
+  const fit = styleFit(log.batch, summary);
   return (
     <Columns count={4} minWidth={79}>
       <MetricChip

@@ -83,7 +83,7 @@ test('no batch has a negative or unreal figure', () => {
 describe('against American IPA', () => {
   const fit = (batch, days) => {
     const log = aLog({ styleId: 'american-ipa', ...batch }, readingsOn(days));
-    return styleFit(log.batch, summarise(log).figures, summarise(log).style);
+    return styleFit(log.batch, summarise(log));
   };
 
   test('a chip is judged at the precision shown', () => {
@@ -93,6 +93,7 @@ describe('against American IPA', () => {
 
   test('only a fermenting batch is excused as unfinished', () => {
     const days = { 0: 1.06, 3: 1.03 };
+    expect(fit({}, { ...days, 6: 1.03 }).latest).toBe('above');
     expect(fit({}, days)).toEqual({
       og: 'inside',
       latest: 'unfinished',
