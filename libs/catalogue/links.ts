@@ -2,7 +2,7 @@ import type { Library } from './library';
 
 /** The records behind a list of ids. One that the library lacks is left out, so no link is dead. */
 export function findEach<Item>(library: Library<Item>, ids: readonly string[]): Item[] {
-  return ids.map(library.find).filter((item) => item !== undefined);
+  return library.damage ? [] : ids.map(library.find).filter((item) => item !== undefined);
 }
 
 /** The hops or yeasts recommended for a style. The most versatile come first. */

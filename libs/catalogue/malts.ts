@@ -14,7 +14,7 @@ const maltSchema = z.object({
   ppg: z.number().positive(),
 });
 
-export type Malt = z.infer<typeof maltSchema>;
+type Malt = z.infer<typeof maltSchema>;
 
 export const maltLibrary = lazyLibrary(maltSchema, () => data);
 

@@ -23,7 +23,12 @@ test.each([
 ])('a file that is %s gives an empty library that says why', (_, read) => {
   const library = lazyLibrary(schema, read)();
   expect(library).toMatchObject({ items: [], damage: expect.stringMatching(/\w/) });
-  expect(library.find('mild')).toBeUndefined();
+  expect(findEach(library, ['mild'])).toEqual([]);
+});
+
+test('a batch keeps the use of a sound record in a damaged file', () => {
+  const { find } = lazyLibrary(schema, () => [mild, { id: 'stout' }, null])();
+  expect([find('mild'), find('stout'), find(undefined)]).toEqual([mild, undefined, undefined]);
 });
 
 test('a link to a missing record is left out', () => {
