@@ -13,6 +13,8 @@ import type { Destination, PickedFile, UserFiles } from './user-files.types';
 
 const LARGEST_BACKUP = 16e9;
 const WORK_PREFIX = 'transfer-';
+/** Where iOS puts its copy of a picked file. Any other address is the user's real file. */
+const PICKERS_OWN_COPY = /^file:.*\/tmp\/[^/]+-Inbox\//;
 
 function newWorkFolder(run: string): Directory {
   const folder = new Directory(Paths.cache, run + newId());
@@ -103,9 +105,10 @@ export function createUserFiles(): UserFiles {
     async pickFile() {
       // Any type: neither platform knows a type for our extension.
       const { result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-      // iOS hands over a copy of its own. Android's content URI is the user's real file.
+
       return (
-        result && copyOf(result, run).finally(() => process.env.EXPO_OS === 'ios' && remove(result))
+        result &&
+        copyOf(result, run).finally(() => PICKERS_OWN_COPY.test(result.uri) && remove(result))
       );
     },
 

@@ -68,8 +68,12 @@ function copyFile(from: string, to: string) {
 
 export class File extends Entry {
   static async pickFileAsync() {
-    const result = device.nextFile === null ? null : new File(contentUri(device.nextFile));
-    return { result, canceled: result === null };
+    if (device.nextFile === null) return { result: null, canceled: true };
+    if (process.env.EXPO_OS !== 'ios')
+      return { result: new File(contentUri(device.nextFile)), canceled: false };
+    const result = new File(device.root, 'tmp/app.gylebook-Inbox/picked');
+    fs.cpSync(device.nextFile, result.path);
+    return { result, canceled: false };
   }
 
   get size() {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { ItemPage } from '@/app/library/page/ItemPage';
 import { navigationRef } from '@/app/navigation/use-open';
 import hops from '@/assets/data/hops.json';
 import styles from '@/assets/data/styles.json';
@@ -47,7 +48,7 @@ test.each([
   },
 ])('every page under /$path is whole', async ({ path, records, expected }) => {
   await launch(`/${path}/${records[0].id}`);
-  const page = screen.UNSAFE_getByType(ScrollBody);
+  const page = screen.UNSAFE_getByType(ItemPage).findByType(ScrollBody);
 
   for (const record of records.filter(isThisPlatformsShare)) {
     // One open page is pointed at each record in turn, which is far quicker than opening them all.
