@@ -5,6 +5,8 @@ import { addDays, MS_PER_DAY, toMinute, type CalendarDate } from '@/libs/dates/c
 import { STATUSES, type Batch } from '@/libs/records/batch';
 import type { BatchLog } from '@/libs/records/batch-log';
 
+import { plainBatch, plainReading } from './plain-records';
+
 interface Sketch extends Partial<Batch> {
   id: string;
   name: string;
@@ -31,33 +33,16 @@ function logOf(
     updatedAt,
   });
   return {
-    batch: {
-      ...{ styleId: null, yeastId: null, hopIds: [], brewDate, volumeL: 20, status: 'fermenting' },
-      ...{
-        targetOg: null,
-        targetFg: null,
-        measuredOg: null,
-        ogReadingId: null,
-        measuredFg: null,
-        abv: null,
-        srm: null,
-      },
-      ...{ ingredientText: '', mashNotes: '', processNotes: '', createdAt: updatedAt, updatedAt },
-      ...fields,
-    },
-    readings: readings.map(([day, sg, sampleTempC = null, note = ''], index) => ({
-      ...child('reading', index),
-      ...{
+    batch: plainBatch({ brewDate, createdAt: updatedAt, updatedAt, ...fields }),
+    readings: readings.map(([day, sg, sampleTempC = null, note = ''], index) =>
+      plainReading(sg, {
+        ...child('reading', index),
         takenAt: at(day),
         createdAt: updatedAt,
-        sg,
-        rawValue: sg,
-        rawUnit: 'sg',
         sampleTempC,
         note,
-      },
-      ...{ corrected: false, alcoholCorrected: false, brixWCF: 1.04, calibTempC: 20 },
-    })),
+      }),
+    ),
     photos: captions.map((caption, index) => ({
       ...child('photo', index),
       fileUri: `photos/${fields.id}-${index}.jpg`,

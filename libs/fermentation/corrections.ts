@@ -9,7 +9,7 @@ import { UNITS } from '@/libs/units/unit-table';
 import { LAST_OG_DAY, OG_WINDOW, originalGravity, type OriginalGravity } from './original-gravity';
 
 /** What was read, and how it is to be corrected. */
-export type Measurement = Omit<
+type Measurement = Omit<
   Reading,
   'id' | 'batchId' | 'takenAt' | 'sg' | 'note' | 'createdAt' | 'updatedAt'
 >;

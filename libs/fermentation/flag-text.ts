@@ -6,7 +6,7 @@ import type { Units } from '@/libs/units/quantities';
 
 import type { Flag, Plateau } from './flags';
 
-export interface FlagText {
+interface FlagText {
   title: string;
   /** Why a warning takes a calm tone. */
   reason: string | null;

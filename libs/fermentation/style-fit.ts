@@ -10,7 +10,7 @@ import type { Flag } from './flags';
 export type Verdict = 'inside' | 'above' | 'below' | 'unfinished';
 
 /** Null where there is no style or no figure to judge. */
-export type StyleFit = Record<'og' | 'latest' | 'attenuation' | 'abv', Verdict | null>;
+type StyleFit = Record<'og' | 'latest' | 'attenuation' | 'abv', Verdict | null>;
 
 export function styleFit(
   batch: Batch,

@@ -6,7 +6,7 @@ import type { Units } from '@/libs/units/quantities';
 import type { BatchFields } from './batch-form';
 
 /** A change to the batch that the user is asked about. */
-export interface Offer {
+interface Offer {
   title: string;
   message: string;
   accept: string;

@@ -85,7 +85,7 @@ export function shownScale(gravity: Entry, units: Units): GravityUnit {
 }
 
 /** Which corrections the form offers, and which are on. */
-export interface CorrectionState {
+interface CorrectionState {
   refractometer: boolean;
   /** A refractometer sample with alcohol in it. */
   skewed: boolean;

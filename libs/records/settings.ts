@@ -13,7 +13,7 @@ export const CALIBRATION_TEMPERATURE: Limits = { quantity: 'temperature', min: 1
 
 const within = ({ min, max }: Limits): z.ZodNumber => z.number().min(min).max(max);
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   gravityUnit: z.enum(GRAVITY_UNITS),
   tempUnit: z.enum(TEMP_UNITS),
   volumeUnit: z.enum(VOLUME_UNITS),

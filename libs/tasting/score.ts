@@ -1,4 +1,4 @@
-export interface ScoreBand {
+interface ScoreBand {
   from: number;
   name: string;
   meaning: string;

@@ -6,7 +6,7 @@ import { MAX_SCORE, tastingSchema, type Tasting } from '@/libs/records/tasting';
 import { parseNumber } from '@/libs/units/parse-number';
 
 export type TastingFields = Omit<Tasting, 'id' | 'batchId' | 'updatedAt'>;
-export type TastingValues = Omit<TastingFields, 'score'> & { score: string };
+type TastingValues = Omit<TastingFields, 'score'> & { score: string };
 
 /** Reads "41" or "41/50". Null for anything but a whole score in range. */
 export function readScore(text: string): number | null {

@@ -19,7 +19,7 @@ export const entrySchema = z.union([
 
 export type Entry = z.infer<typeof entrySchema>;
 
-export type EntryReading = { error: string } | { value: number | null; typed?: Amount };
+type EntryReading = { error: string } | { value: number | null; typed?: Amount };
 
 /** The entry's value in its base unit. */
 export function readEntry(entry: Entry, limits: Limits, units: Units): EntryReading {

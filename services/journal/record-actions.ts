@@ -11,7 +11,7 @@ import { logOf } from './loading';
 import { removeFiles } from './photo-actions';
 
 /** Names a reading, photo or tasting. A form picks a new one's id, so saving twice makes one. */
-export interface ChildKey {
+interface ChildKey {
   id: string;
   batchId: string;
 }

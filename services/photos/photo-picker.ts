@@ -6,8 +6,7 @@ import { shrinkPhoto } from './shrink-photo';
 export type PhotoSource = 'camera' | 'library';
 
 /** A picked photo is a temporary file, already shrunk. */
-export type PickOutcome =
-  { kind: 'picked'; uri: string } | { kind: 'cancelled' } | { kind: 'denied' };
+type PickOutcome = { kind: 'picked'; uri: string } | { kind: 'cancelled' } | { kind: 'denied' };
 
 export interface PhotoPicker {
   cameraDenied: () => Promise<boolean>;

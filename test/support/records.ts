@@ -1,3 +1,4 @@
+import { plainBatch, plainReading, SAVED } from '@/dev/plain-records';
 import { addDays } from '@/libs/dates/calendar';
 import type { Batch } from '@/libs/records/batch';
 import { byTime, type BatchLog } from '@/libs/records/batch-log';
@@ -9,7 +10,6 @@ import type { Units } from '@/libs/units/quantities';
 /** When every screen test takes place: day 20 of the usual batch. */
 export const NOW = '2027-03-21T12:00:00.000Z';
 export const BREW_DATE = '2027-03-01';
-const SAVED = '2027-03-01T08:00:00.000Z';
 
 export const METRIC: Units = {
   gravityUnit: 'sg',
@@ -26,47 +26,15 @@ export const plain = (text: string) => text.replaceAll('\u00a0', ' ');
 
 export const onDay = (day: number, time = '12:00') => `${addDays(BREW_DATE, day)}T${time}:00.000Z`;
 
-export const aBatch = (fields: Partial<Batch> = {}): Batch => ({
-  id: 'batch',
-  name: 'Harbour Light',
-  styleId: null,
-  brewDate: BREW_DATE,
-  volumeL: 20,
-  status: 'fermenting',
-  targetOg: null,
-  targetFg: null,
-  measuredOg: null,
-  ogReadingId: null,
-  measuredFg: null,
-  abv: null,
-  srm: null,
-  hopIds: [],
-  yeastId: null,
-  ingredientText: '',
-  mashNotes: '',
-  processNotes: '',
-  createdAt: SAVED,
-  updatedAt: SAVED,
-  ...fields,
-});
+export const aBatch = (fields: Partial<Batch> = {}) =>
+  plainBatch({ brewDate: BREW_DATE, ...fields });
 
-export const aReading = (day: number, sg: number, fields: Partial<Reading> = {}): Reading => ({
-  id: `${fields.batchId ?? 'batch'}-${day}-${sg}`,
-  batchId: 'batch',
-  takenAt: onDay(day),
-  sg,
-  rawValue: sg,
-  rawUnit: 'sg',
-  sampleTempC: null,
-  corrected: false,
-  alcoholCorrected: false,
-  brixWCF: 1.04,
-  calibTempC: 20,
-  note: '',
-  createdAt: SAVED,
-  updatedAt: SAVED,
-  ...fields,
-});
+export const aReading = (day: number, sg: number, fields: Partial<Reading> = {}) =>
+  plainReading(sg, {
+    id: `${fields.batchId ?? 'batch'}-${day}-${sg}`,
+    takenAt: onDay(day),
+    ...fields,
+  });
 
 /** Readings from `{ day: sg }`. */
 export const readingsOn = (days: Record<number, number>, fields: Partial<Reading> = {}) =>
