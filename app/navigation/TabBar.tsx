@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { TAB_ROLE } from '@/components/controls/tab-role';
+import { useTightBars } from '@/components/layout/use-room';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { TABS, type Tab } from '@/libs/records/settings';
@@ -77,7 +78,7 @@ function TabItem({ routeKey, tab, selected, navigation }: ItemProps): ReactNode 
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
-        style={styles.label}
+        style={[styles.label, useTightBars() && styles.smallLabel]}
       >
         {FIRST_SCREENS[tab]}
       </Text>
@@ -104,4 +105,5 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.primaryTint },
   label: { fontSize: 11, letterSpacing: -0.1 },
+  smallLabel: { fontSize: 10 },
 }));

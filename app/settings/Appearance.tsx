@@ -5,6 +5,7 @@ import { FIRST_SCREENS } from '@/app/navigation/routes';
 import { ChoiceRow } from '@/components/controls/ChoiceRow';
 import { Segmented, type Choice } from '@/components/controls/Segmented';
 import { Row, Stack } from '@/components/layout/Stack';
+import { useRoomFor } from '@/components/layout/use-room';
 import { Sheet } from '@/components/overlays/Sheet';
 import { TABS, type Settings, type Tab } from '@/libs/records/settings';
 import { useSetting, useUpdateSettings } from '@/providers/settings';
@@ -12,6 +13,9 @@ import { SPACE } from '@/theme/space';
 
 import { SettingRow } from './parts/SettingRow';
 import { SheetRow } from './parts/SheetRow';
+
+/** Below this width, at the user's text size, the themes move under their name. */
+const SIDE_BY_SIDE_WIDTH = 380;
 
 const THEMES: readonly Required<Choice<Settings['theme']>>[] = [
   { value: 'system', label: 'System', caption: 'As the device' },
@@ -31,11 +35,12 @@ export function Appearance(): ReactNode {
   const theme = useSetting('theme');
   const startTab = useSetting('startTab');
   const update = useUpdateSettings();
+  const roomy = useRoomFor(SIDE_BY_SIDE_WIDTH);
   const caption = THEMES.find(({ value }) => value === theme)?.caption ?? '';
   return (
     <Stack>
       <Row wrap style={styles.theme}>
-        <View style={styles.name}>
+        <View style={roomy ? styles.name : styles.nameAbove}>
           <SettingRow icon="circle-half-full" label="Theme" caption={caption} />
         </View>
         <View style={styles.control}>
@@ -78,6 +83,7 @@ export function Appearance(): ReactNode {
 const styles = StyleSheet.create({
   theme: { rowGap: 0 },
   name: { minWidth: 140 },
+  nameAbove: { width: '100%' },
   control: { flexGrow: 1, flexBasis: 200 },
   choices: { marginBottom: SPACE.gutter },
 });

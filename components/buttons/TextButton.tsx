@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { ColorRole } from '@/theme/colors';
+import { SPACE } from '@/theme/space';
 
 import { Touchable } from './Touchable';
 
@@ -26,5 +27,11 @@ export function TextButton({ label, color = 'primary', onPress }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', maxWidth: '100%' },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingVertical: SPACE.md,
+  },
 });

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { useTightBars } from '@/components/layout/use-room';
 import { Icon } from '@/components/text/Icon';
 import { themedStyles } from '@/providers/theme';
 import { RADIUS, SPACE } from '@/theme/space';
@@ -24,6 +25,7 @@ interface Props {
 
 export function SearchField({ label, onSearch, initialQuery = '', autoFocus }: Props): ReactNode {
   const styles = useStyles();
+  const tight = useTightBars();
   const [text, setText] = useState(initialQuery);
   const [focused, setFocused] = useState(false);
   const search = useMemo(
@@ -38,7 +40,7 @@ export function SearchField({ label, onSearch, initialQuery = '', autoFocus }: P
   }
 
   return (
-    <View style={[styles.box, focused && styles.focused]}>
+    <View style={[styles.box, tight && styles.closedUp, focused && styles.focused]}>
       <Icon name="magnify" size={22} color="muted" />
       <Input
         role="searchbox"
@@ -71,5 +73,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
+  closedUp: { gap: SPACE.xs, paddingLeft: SPACE.sm },
   focused: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
 }));

@@ -58,7 +58,7 @@ export function UnderlineTabs<Value extends string>({
 const useStyles = themedStyles((colors) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.divider },
   tabs: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
-  tab: { justifyContent: 'center', paddingHorizontal: SPACE.md },
+  tab: { justifyContent: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   underline: {
     position: 'absolute',
     left: SPACE.md,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TextButton } from '@/components/buttons/TextButton';
 import { CARD_PADDING } from '@/components/layout/Card';
@@ -27,8 +27,12 @@ const ICONS: Partial<Record<Tone, IconName>> = {
   good: 'check-circle',
 };
 
+/** As tall as a line of the title, on which it stays centred as text grows. */
+const ICON_SIZE = 21;
+
 export function Banner({ tone, icon, title, lines = [], actions = [] }: Props): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(tone === 'error' ? title : undefined);
   const { ink, ground } = TONES[tone];
   return (
@@ -36,7 +40,9 @@ export function Banner({ tone, icon, title, lines = [], actions = [] }: Props): 
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[ground] }]}
     >
-      <Icon name={icon ?? ICONS[tone] ?? 'information'} color={ink} size={21} />
+      <View style={[styles.icon, { height: ICON_SIZE * fontScale }]}>
+        <Icon name={icon ?? ICONS[tone] ?? 'information'} color={ink} size={ICON_SIZE} />
+      </View>
       <View style={styles.text}>
         <Text variant="bodyStrong" color={ink}>
           {title}
@@ -66,6 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
   },
+  icon: { justifyContent: 'center' },
   text: { flex: 1, gap: 2 },
   // The buttons keep their full height for the thumb, and lend the spare part to the padding.
   actions: { marginTop: -SPACE.sm, marginBottom: -SPACE.md, rowGap: 0, columnGap: SPACE.gutter },

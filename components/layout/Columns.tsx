@@ -15,6 +15,8 @@ interface Props {
   count?: number;
   minWidth?: number;
   gap?: Space;
+  /** Between lines, if not `gap`: fields that wrap keep the spacing of their form. */
+  rowGap?: Space;
   /** Whether a short last line stretches across. */
   fillLastLine?: boolean;
   children: ReactNode;
@@ -25,6 +27,7 @@ export function Columns({
   count = 2,
   minWidth = 136,
   gap = 'sm',
+  rowGap = gap,
   fillLastLine = true,
   children,
 }: Props): ReactNode {
@@ -37,7 +40,7 @@ export function Columns({
   const basis = { flexBasis: `${100 / (columns + 1) + 0.1}%` } as const;
   const cap = !fillLastLine && { maxWidth: room / columns - SPACE[gap] };
   return (
-    <Row gap={gap} wrap stretch>
+    <Row gap={gap} wrap stretch style={{ rowGap: SPACE[rowGap] }}>
       {Children.toArray(children).map((child, index) => (
         <View key={isValidElement(child) ? child.key : index} style={[styles.cell, basis, cap]}>
           {child}

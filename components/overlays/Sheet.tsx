@@ -34,7 +34,7 @@ export function Sheet({ title, ownScroll, dock, onClose, children }: Props): Rea
         style={[styles.sheet, { paddingBottom: useSafeAreaInsets().bottom }]}
       >
         <Row spread style={styles.head}>
-          <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" aria-level={2} variant="title" style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />
@@ -57,5 +57,6 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 0 0 1px ${colors.divider}, 0 -4px 24px ${colors.shadow}`,
   },
   head: { paddingLeft: SPACE.gutter, padding: SPACE.sm },
+  title: { paddingVertical: SPACE.sm },
   dock: { gap: SPACE.sm, padding: SPACE.gutter, paddingTop: SPACE.sm },
 }));

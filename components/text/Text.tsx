@@ -11,6 +11,13 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
+/** Type that starts large grows less, as the system's own does, and stays ahead of doubled body text. */
+const MAX_SCALES: Partial<Record<TypeVariant, number>> = {
+  display: 1.5,
+  title: 1.6,
+  figureLarge: 1.3,
+};
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -21,6 +28,7 @@ export function Text({
   const inks = useInks();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       {...props}
       style={[styles.base, variants[variant], inks[color], centred && styles.centred, style]}
     />

@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Segmented, type Choice } from '@/components/controls/Segmented';
 import { Row, Stack } from '@/components/layout/Stack';
+import { useRoomFor } from '@/components/layout/use-room';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { Settings } from '@/libs/records/settings';
 import { useSetting, useUpdateSettings } from '@/providers/settings';
+
+/** Below this width, at the user's text size, every switch moves under its name. */
+const SIDE_BY_SIDE_WIDTH = 360;
 
 type UnitSetting = 'gravityUnit' | 'tempUnit' | 'volumeUnit' | 'massUnit';
 
@@ -74,9 +78,10 @@ export function UnitSwitches(): ReactNode {
 function UnitSwitch({ setting, label, icon, choices }: UnitSwitchProps): ReactNode {
   const value = useSetting(setting);
   const update = useUpdateSettings();
+  const roomy = useRoomFor(SIDE_BY_SIDE_WIDTH);
   return (
     <Row wrap>
-      <Row gap="md" style={styles.name}>
+      <Row gap="md" style={roomy ? styles.name : styles.nameAbove}>
         <Icon name={icon} color="primary" />
         <View>
           <Text variant="bodyStrong">{label}</Text>
@@ -99,5 +104,6 @@ function UnitSwitch({ setting, label, icon, choices }: UnitSwitchProps): ReactNo
 
 const styles = StyleSheet.create({
   name: { minWidth: 140 },
+  nameAbove: { width: '100%' },
   control: { flexGrow: 1, flexBasis: 180 },
 });

@@ -10,6 +10,9 @@ import { useUnits } from '@/providers/display';
 import { themedStyles } from '@/providers/theme';
 import { SPACE } from '@/theme/space';
 
+/** Any larger, and three columns would split a figure such as 15.8 °Bx. */
+const MAX_SCALE = 1.5;
+
 const ROWS: Record<string, (summary: BatchSummary, units: Units) => string> = {
   OG: ({ figures }, units) => format('gravity', figures.og?.sg ?? null, units),
   'FG or latest': ({ figures }, units) => format('gravity', figures.latest, units),
@@ -24,20 +27,36 @@ export function CompareTable({ log, compared }: { log: BatchLog; compared: Batch
     <View>
       <View style={styles.row}>
         <View style={styles.cell} />
-        <Text variant="smallStrong" color="primary" style={styles.figure}>
+        <Text
+          variant="smallStrong"
+          maxFontSizeMultiplier={MAX_SCALE}
+          color="primary"
+          style={styles.figure}
+        >
           This batch
         </Text>
-        <Text variant="smallStrong" color="compared" numberOfLines={2} style={styles.figure}>
+        <Text
+          variant="smallStrong"
+          maxFontSizeMultiplier={MAX_SCALE}
+          color="compared"
+          numberOfLines={2}
+          style={styles.figure}
+        >
           {compared.batch.name}
         </Text>
       </View>
       {Object.entries(ROWS).map(([label, figureOf]) => (
         <View key={label} accessible style={styles.row}>
-          <Text variant="small" color="muted" style={styles.cell}>
+          <Text variant="small" maxFontSizeMultiplier={MAX_SCALE} color="muted" style={styles.cell}>
             {label}
           </Text>
           {[log, compared].map((side) => (
-            <Text key={side.batch.id} variant="bodyStrong" style={styles.figure}>
+            <Text
+              key={side.batch.id}
+              variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_SCALE}
+              style={styles.figure}
+            >
               {figureOf(summarise(side), units)}
             </Text>
           ))}

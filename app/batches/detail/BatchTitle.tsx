@@ -22,7 +22,7 @@ export function BatchTitle({ batch }: { batch: Batch }): ReactNode {
     <Row gap="gutter">
       <Glass srm={colourOf(batch)} height={58} />
       <Stack fill gap="xs">
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="display">
           {batch.name}
         </Text>
         <Row wrap style={styles.facts}>

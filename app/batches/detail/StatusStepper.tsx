@@ -19,7 +19,7 @@ export function StatusStepper({ batch }: { batch: Batch }): ReactNode {
     <View style={styles.track}>
       <Step batchId={batch.id} to={STATUSES[index - 1]} way="left" />
       <View aria-live="polite" style={styles.current}>
-        <Text variant="smallStrong" color="primary" maxFontSizeMultiplier={1.5}>
+        <Text variant="smallStrong" color="primary" maxFontSizeMultiplier={1.3}>
           {capitalised(batch.status)}
         </Text>
       </View>

@@ -53,12 +53,12 @@ export function BatchForm({ title, draft, initial, write, onSaved }: Props): Rea
     >
       <TextField name="name" label="Name" autoCapitalize="words" />
       <StyleField />
-      <Columns minWidth={156}>
+      <Columns rowGap="gutter" minWidth={156}>
         <DateField name="brewDate" label="Brew date" />
         <NumberField name="volumeL" label="Volume" limits={VOLUME} />
       </Columns>
       <StatusField />
-      <Columns>
+      <Columns rowGap="gutter">
         <NumberField name="targetOg" label="Target OG" limits={GRAVITY} hint={ogHint} />
         <NumberField name="targetFg" label="Target FG" limits={GRAVITY} hint={fgHint} />
       </Columns>
@@ -83,7 +83,7 @@ export function BatchForm({ title, draft, initial, write, onSaved }: Props): Rea
         <Text variant="small" color="muted">
           Leave these empty and Gylebook works from your readings. A figure here overrides them.
         </Text>
-        <Columns>
+        <Columns rowGap="gutter">
           <NumberField name="measuredOg" label="Measured OG" limits={GRAVITY} />
           <NumberField name="measuredFg" label="Measured FG" limits={GRAVITY} />
           <NumberField name="abv" label="ABV" limits={ABV} />

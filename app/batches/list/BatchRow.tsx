@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StoredPhoto } from '@/app/batches/photos/StoredPhoto';
 import { StatusBadge } from '@/app/batches/shared/StatusBadge';
@@ -9,6 +9,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { Badge } from '@/components/chips/Badge';
 import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Stack';
+import { useRoomFor } from '@/components/layout/use-room';
 import { Text } from '@/components/text/Text';
 import { styleLibrary } from '@/libs/catalogue/styles';
 import { formatDate } from '@/libs/dates/format';
@@ -32,11 +33,10 @@ const SIDE_BY_SIDE_WIDTH = 356;
 export function BatchRow({ batch }: { batch: Batch }): ReactNode {
   const open = useOpen();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
   const log = useBatchLog(batch.id);
   const warning = log && summarise(log).warning;
   const photo = log?.photos.at(-1);
-  const roomy = width / fontScale >= SIDE_BY_SIDE_WIDTH;
+  const roomy = useRoomFor(SIDE_BY_SIDE_WIDTH);
   const figures = log && <RowFigures log={log} roomy={roomy} />;
 
   return (

@@ -31,7 +31,7 @@ export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
       <View style={styles.frame}>
         <StoredPhoto photo={photo} />
       </View>
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {caption}
       </Text>
     </Touchable>

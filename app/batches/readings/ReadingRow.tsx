@@ -5,6 +5,7 @@ import { useOpen } from '@/app/navigation/use-open';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Badge } from '@/components/chips/Badge';
 import { useHelp } from '@/components/help/use-help';
+import { useRoomFor } from '@/components/layout/use-room';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { ReadingLine } from '@/libs/journal/reading-lines';
@@ -15,6 +16,9 @@ import { useUnits } from '@/providers/display';
 import { themedStyles } from '@/providers/theme';
 import { useToday } from '@/providers/today';
 import { SPACE } from '@/theme/space';
+
+/** Below this width, at the user's text size, the time and note move under the figures. */
+const SIDE_BY_SIDE_WIDTH = 320;
 
 export function ReadingRow({ line }: { line: ReadingLine }): ReactNode {
   const styles = useStyles();
@@ -34,31 +38,32 @@ function ReadingFacts({ line }: { line: ReadingLine }): ReactNode {
   const styles = useStyles();
   const units = useUnits();
   const today = useToday();
+  const roomy = useRoomFor(SIDE_BY_SIDE_WIDTH);
   const { reading, previousSg, brewDate } = line;
   const detail = dotted(describeSample(reading, units), reading.note.trim());
+  const words = (
+    <View style={roomy ? styles.beside : styles.under}>
+      <Text variant="small">{describeTime(reading, brewDate, today)}</Text>
+      {detail ? (
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
   return (
     <>
-      <Text variant="figure" maxFontSizeMultiplier={1.4} style={styles.gravity}>
+      <Text variant="figure" style={styles.gravity}>
         {format('gravity', reading.sg, units)}
       </Text>
-      <View style={styles.words}>
-        <Text variant="small">{describeTime(reading, brewDate, today)}</Text>
-        {detail ? (
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      {roomy && words}
       {line.isOg && <Badge tone="info" label="OG" />}
       {!line.isOg && previousSg !== null && (
-        <Text
-          variant="caption"
-          color={line.check ? 'warning' : 'muted'}
-          maxFontSizeMultiplier={1.2}
-        >
+        <Text variant="caption" color={line.check ? 'warning' : 'muted'}>
           {formatChange('gravity', previousSg, reading.sg, units)}
         </Text>
       )}
+      {!roomy && words}
     </>
   );
 }
@@ -80,12 +85,16 @@ const useStyles = themedStyles((colors) => ({
   main: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACE.sm,
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
     minHeight: 52,
     paddingVertical: 6,
   },
-  gravity: { flexShrink: 0, minWidth: 72 },
-  words: { flex: 1 },
+  gravity: { flexShrink: 0, minWidth: 76 },
+  beside: { flex: 1 },
+  under: { width: '100%' },
   check: { alignItems: 'flex-end', justifyContent: 'center' },
 }));

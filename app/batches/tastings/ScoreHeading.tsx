@@ -23,7 +23,7 @@ export function ScoreHeading({
         <Text variant="heading">
           {score === null
             ? `Score it out of ${MAX_SCORE}`
-            : dotted(scoreBand(score).name, `${score} of ${MAX_SCORE}`)}
+            : dotted(scoreBand(score).name, `${score}\u00a0of\u00a0${MAX_SCORE}`)}
         </Text>
         <Text variant="small" color="muted">
           {detail}

@@ -73,7 +73,7 @@ function TastingForm({ batch, saved }: { batch: Batch; saved: Tasting | undefine
           }
         />
       </Card>
-      <Columns minWidth={156}>
+      <Columns rowGap="gutter" minWidth={156}>
         <TextField
           name="score"
           label="Score"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useOpen } from '@/app/navigation/use-open';
 import { Touchable } from '@/components/buttons/Touchable';
@@ -17,6 +17,9 @@ import { useToday } from '@/providers/today';
 import { SPACE } from '@/theme/space';
 
 import { ScoreHeading } from './ScoreHeading';
+
+/** Room for the longest label at the usual text size, so that all the notes line up or wrap alike. */
+const LABEL_WIDTH = 80;
 
 export function TastingsSection({
   batch,
@@ -45,6 +48,7 @@ function TastingCard({
   brewDate: CalendarDate;
 }): ReactNode {
   const open = useOpen();
+  const minWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
   const { id, batchId, date, score } = tasting;
   return (
     <Touchable
@@ -57,7 +61,7 @@ function TastingCard({
       />
       {TASTING_FIELDS.filter(({ name }) => tasting[name].trim()).map(({ name, label }) => (
         <View key={name} style={styles.note}>
-          <Text variant="small" color="muted" style={styles.label}>
+          <Text variant="small" color="muted" style={{ minWidth }}>
             {label}
           </Text>
           <Text variant="small" style={styles.words}>
@@ -72,6 +76,5 @@ function TastingCard({
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   note: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-  label: { minWidth: 80 },
   words: { flexGrow: 1, flexBasis: '62%' },
 });

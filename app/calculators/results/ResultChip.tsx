@@ -58,13 +58,14 @@ export function ResultChip({
       accessible
       style={[styles.chip, { width, paddingVertical: padding, backgroundColor: colors[ground] }]}
     >
-      <Stack fill style={styles.lines}>
+      <Stack fill>
         <Text
           variant="caption"
           color={ink}
           numberOfLines={kind === 'second' ? 2 : 1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_SCALE}
+          style={styles.label}
         >
           {label}
         </Text>
@@ -113,6 +114,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.card,
   },
-  lines: { justifyContent: 'space-between' },
+  // Takes the spare height, so figures stay level when a neighbour's label wraps.
+  label: { flexGrow: 1 },
   glass: { justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { Toggle } from '@/components/controls/Toggle';
 import { Banner } from '@/components/feedback/Banner';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
+import { useRoomFor } from '@/components/layout/use-room';
 import { Text } from '@/components/text/Text';
 import { describeCount, describeSettings, mergeNotes } from '@/libs/backup/backup-text';
 import { formatBytes } from '@/libs/backup/file-text';
@@ -18,6 +19,9 @@ import { useToday } from '@/providers/today';
 import type { OpenBackup } from '@/providers/transfers';
 import { SPACE } from '@/theme/space';
 
+/** Below this width, at the user's text size, every count has its changes under it. */
+const SIDE_BY_SIDE_WIDTH = 260;
+
 interface Props {
   backup: OpenBackup;
   withSettings: boolean;
@@ -28,6 +32,7 @@ interface Props {
 export function RestorePreview({ backup, withSettings, onWithSettings }: Props): ReactNode {
   const styles = useStyles();
   const today = useToday();
+  const roomy = useRoomFor(SIDE_BY_SIDE_WIDTH);
   const { createdAt, bytes, counts, plan, settings, gaps } = backup;
   const notes = mergeNotes(plan).join(' ');
   return (
@@ -41,7 +46,7 @@ export function RestorePreview({ backup, withSettings, onWithSettings }: Props):
         </Row>
         {KINDS.map((kind) => (
           <Row key={kind} accessible wrap gap="xs" style={styles.line}>
-            <View style={styles.count}>
+            <View style={roomy ? styles.count : styles.countAbove}>
               <Text>{describeCount(counts[kind], kind)}</Text>
             </View>
             <Changes added={plan.added[kind]} updated={plan.updated[kind]} />
@@ -79,4 +84,5 @@ function Changes({ added, updated }: { added: number; updated: number }): ReactN
 const useStyles = themedStyles((colors) => ({
   line: { paddingTop: SPACE.sm, borderTopWidth: 1, borderColor: colors.divider },
   count: { flexGrow: 1 },
+  countAbove: { width: '100%' },
 }));
