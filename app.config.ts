@@ -47,7 +47,7 @@ const config: ExpoConfig = {
       backgroundColor: '#17609C',
     },
   },
-  web: { output: 'single', favicon: `${IMAGES}/favicon.png` },
+  web: { output: 'single' },
   plugins: [
     [
       'expo-image-picker',

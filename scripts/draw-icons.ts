@@ -1,4 +1,5 @@
 // Draws the app icons, the splash picture and the favicon from assets/images/glass.svg.
+import fs from 'node:fs';
 import sharp from 'sharp';
 
 import { PALETTES } from '@/theme/colors';
@@ -21,10 +22,11 @@ const PICTURES: Picture[] = [
   { name: 'icon-adaptive', size: 1024, scale: 0.48 },
   { name: 'icon-monochrome', size: 1024, scale: 0.48, oneColour: true },
   { name: 'splash', size: 1024, scale: 0.62, corner: 0.5 },
-  { name: 'favicon', size: 96, scale: 0.82, corner: 0.22 },
 ];
+const FAVICON: Picture = { name: 'favicon', size: 32, scale: 0.82, corner: 0.22 };
+const PAGE = 'public/index.html';
 
-async function draw({ name, size, scale, corner, oneColour }: Picture): Promise<void> {
+async function draw({ size, scale, corner, oneColour }: Picture): Promise<Buffer> {
   const glass = sharp(`${FOLDER}/glass.svg`).resize(Math.round(size * scale));
   const input = await (oneColour ? glass.linear(0, 255) : glass).png().toBuffer();
   const ground =
@@ -35,7 +37,14 @@ async function draw({ name, size, scale, corner, oneColour }: Picture): Promise<
     Buffer.from(`<svg width="${size}" height="${size}">${ground}</svg>`),
   ).composite([{ input }]);
   // The App Store refuses an icon with an alpha channel.
-  await (corner === 0 ? picture.removeAlpha() : picture).toFile(`${FOLDER}/${name}.png`);
+  return (corner === 0 ? picture.removeAlpha() : picture).png().toBuffer();
 }
 
-void Promise.all(PICTURES.map(draw));
+async function main(): Promise<void> {
+  for (const picture of PICTURES)
+    fs.writeFileSync(`${FOLDER}/${picture.name}.png`, await draw(picture));
+  const favicon = (await draw(FAVICON)).toString('base64');
+  fs.writeFileSync(PAGE, fs.readFileSync(PAGE, 'utf8').replace(/(?<=png;base64,)[^"]*/, favicon));
+}
+
+void main();

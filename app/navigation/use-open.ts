@@ -21,6 +21,9 @@ export function useOpen(): Open {
   };
 }
 
-/** Opens a screen over whichever is in front. For a form that has just closed itself. */
+/**
+ * Opens a screen over whichever is in front, for a form that has just closed itself. It waits a
+ * tick, or a browser would take the two moves for one and lose an entry of its history.
+ */
 export const openInFront: Open = (name, ...[params]) =>
-  navigationRef.dispatch(StackActions.push(name, params));
+  void setTimeout(() => navigationRef.dispatch(StackActions.push(name, params)));

@@ -31,6 +31,7 @@ export function Button({ label, icon, kind = 'main', compact, style, ...props }:
   const { ink, ground } = KINDS[kind];
   return (
     <Touchable
+      once
       {...props}
       style={[
         styles.button,

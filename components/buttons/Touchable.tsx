@@ -9,8 +9,13 @@ import {
 
 import { SIZE } from '@/theme/space';
 
+import { expectDoubleTap, isSecondTap } from './double-tap';
+import { spaceKeyProps } from './space-key';
+
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** A double tap counts as one, whatever its second half would land on. */
+  once?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,6 +23,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Touchable({
   role = 'button',
   onPress,
+  once,
   style,
   disabled,
   ...props
@@ -27,7 +33,12 @@ export function Touchable({
       {...props}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (isSecondTap(event)) return;
+        if (once) expectDoubleTap(event);
+        onPress();
+      }}
+      {...spaceKeyProps(role, onPress)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Touchable } from '@/components/buttons/Touchable';
-import { Stack } from '@/components/layout/Stack';
+import { Captioned } from '@/components/text/Captioned';
 import { Icon } from '@/components/text/Icon';
-import { Text } from '@/components/text/Text';
 import { themedStyles } from '@/providers/theme';
 import { SPACE } from '@/theme/space';
 
@@ -27,16 +26,7 @@ export function ChoiceRow({ label, caption, leading, chosen, onPress }: Props): 
       style={[styles.row, chosen && styles.chosen]}
     >
       {leading}
-      <Stack fill>
-        <Text variant="bodyStrong" color={chosen ? 'primary' : 'text'}>
-          {label}
-        </Text>
-        {caption ? (
-          <Text variant="small" color="muted">
-            {caption}
-          </Text>
-        ) : null}
-      </Stack>
+      <Captioned label={label} caption={caption} color={chosen ? 'primary' : 'text'} />
       {chosen && <Icon name="check" color="primary" />}
     </Touchable>
   );

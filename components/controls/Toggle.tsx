@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
-import { Stack } from '@/components/layout/Stack';
+import { Captioned } from '@/components/text/Captioned';
 import { Icon } from '@/components/text/Icon';
-import { Text } from '@/components/text/Text';
 import { themedStyles } from '@/providers/theme';
 import { RADIUS, SPACE } from '@/theme/space';
 
@@ -25,14 +24,7 @@ export function Toggle({ label, caption, value, onChange }: Props): ReactNode {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Stack fill>
-        <Text variant="bodyStrong">{label}</Text>
-        {caption ? (
-          <Text variant="small" color="muted">
-            {caption}
-          </Text>
-        ) : null}
-      </Stack>
+      <Captioned label={label} caption={caption} />
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={value ? styles.thumbOn : styles.thumb}>
           {value && <Icon name="check" size={16} color="primary" />}

@@ -22,7 +22,7 @@ const byPosition = (_item: unknown, index: number): string => String(index);
 
 /**
  * A screen's virtualised list. Opening it or typing a letter draws one screenful, however many
- * items there are; the rows further down follow at the first pause.
+ * items there are; the rows further down follow at the first pause or scroll.
  */
 export function List<Item>({
   data,
@@ -50,7 +50,9 @@ export function List<Item>({
       keyExtractor={byPosition}
       onScroll={({ nativeEvent }) => {
         scrolled.current = nativeEvent.contentOffset.y > 0;
+        if (scrolled.current) setPausedOn(showing);
       }}
+      onTouchMove={() => setPausedOn(showing)}
       initialNumToRender={rows}
       maxToRenderPerBatch={rows}
       windowSize={9}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 
+import { isSecondTap } from '@/components/buttons/double-tap';
 import { useColors } from '@/providers/theme';
 
 interface Props {
@@ -27,7 +28,12 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
         style={[styles.frame, { justifyContent: place, backgroundColor: useColors().scrim }]}
       >
         {children}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || onClose()}
+          style={styles.outside}
+        />
       </KeyboardAvoidingView>
     </Modal>
   );

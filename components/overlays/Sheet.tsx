@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,11 +28,14 @@ interface Props {
  */
 export function Sheet({ title, ownScroll, dock, onClose, children }: Props): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // A link, or a browser's Back, can take the screen away from under its sheet.
+  if (!useIsFocused()) return null;
   return (
     <Overlay label={title} place="flex-end" onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, { paddingBottom: useSafeAreaInsets().bottom }]}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <Row spread style={styles.head}>
           <Text role="heading" aria-level={2} variant="title" style={styles.title}>

@@ -8,7 +8,8 @@ const LARGE_JOURNAL = { timeout: 180_000 };
 export async function restoreBackup(page: Page, file: string): Promise<void> {
   await tap(page, 'Settings', /^Restore a backup/);
   await chooseFile(page, 'Choose a file', file);
-  await control(page, 'Restore').tap(LARGE_JOURNAL);
+  await control(page, 'Restore').waitFor(LARGE_JOURNAL);
+  await tap(page, 'Restore');
   await text(page, 'Backup restored').waitFor(LARGE_JOURNAL);
   await tap(page, 'Done', 'Batches');
 }

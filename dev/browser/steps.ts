@@ -1,5 +1,6 @@
 // Drives the app in a browser as its user does. The tests, the benchmark and the screenshots share it.
 import type { Locator, Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 type Words = string | RegExp;
 
@@ -12,8 +13,16 @@ export function control(page: Page, name: Words): Locator {
     .last();
 }
 
+/** Any quicker, and the app would take two taps on one spot for a double tap. */
+const BETWEEN_TAPS_MS = 300;
+const lastTaps = new WeakMap<Page, number>();
+
 export async function tap(page: Page, ...names: Words[]): Promise<void> {
-  for (const name of names) await control(page, name).tap();
+  for (const name of names) {
+    await sleep(Math.max(0, (lastTaps.get(page) ?? 0) + BETWEEN_TAPS_MS - Date.now()));
+    await control(page, name).tap();
+    lastTaps.set(page, Date.now());
+  }
 }
 
 /** A text on the screen in front. */

@@ -10,8 +10,9 @@ interface FlagText {
   title: string;
   /** Why a warning takes a calm tone. */
   reason: string | null;
-  /** The figures, then what to do next. */
-  detail: string;
+  figures: string;
+  /** What to do next. */
+  advice: string;
   help: Term;
 }
 
@@ -49,11 +50,8 @@ export function describeFlag(flag: Flag, units: Units): FlagText {
       return {
         title: 'Fermentation looks stalled',
         reason: calm?.reason ?? null,
-        detail: [
-          `${describePlateau(flag.plateau, units)}, at ${percent(flag.attenuation)} attenuation.`,
-          `${who} ${percent(flag.expected)}.`,
-          calm?.next ?? 'Warm it a little and rouse the yeast.',
-        ].join(' '),
+        figures: `${describePlateau(flag.plateau, units)}, at ${percent(flag.attenuation)} attenuation. ${who} ${percent(flag.expected)}.`,
+        advice: calm?.next ?? 'Warm it a little and rouse the yeast.',
         help: 'stalled',
       };
     }
@@ -61,29 +59,31 @@ export function describeFlag(flag: Flag, units: Units): FlagText {
       return {
         title: 'Over-attenuated',
         reason: flag.calm && 'That is normal for this yeast: it ferments sugars that others leave.',
-        detail: [
+        figures: [
           flag.styleMinimum !== null &&
             `At ${gravity(flag.sg)} it is below the style’s lowest FG, ${gravity(flag.styleMinimum)}.`,
           flag.yeastMaximum !== null &&
             `Attenuation is ${percent(flag.attenuation)}; this yeast is rated to ${percent(flag.yeastMaximum)}.`,
-          flag.calm ? 'Keep measuring until it stops.' : 'Taste a sample and keep measuring.',
         ]
           .filter(Boolean)
           .join(' '),
+        advice: flag.calm ? 'Keep measuring until it stops.' : 'Taste a sample and keep measuring.',
         help: 'overAttenuated',
       };
     case 'above-target':
       return {
         title: 'Stopped above target',
         reason: null,
-        detail: `${describePlateau(flag.plateau, units)}, at ${gravity(flag.sg)} against a target of ${gravity(flag.targetFg)}. Warm it a little, rouse the yeast and measure again.`,
+        figures: `${describePlateau(flag.plateau, units)}, at ${gravity(flag.sg)} against a target of ${gravity(flag.targetFg)}.`,
+        advice: 'Warm it a little, rouse the yeast and measure again.',
         help: 'stalled',
       };
     case 'steady':
       return {
         title: `Gravity steady for ${counted(flag.days, 'day')}`,
         reason: null,
-        detail: `It has held at ${gravity(flag.sg)}. Taste a sample and compare it with your target before you move on.`,
+        figures: `It has held at ${gravity(flag.sg)}.`,
+        advice: 'Taste a sample and compare it with your target before you move on.',
         help: 'steady',
       };
   }

@@ -19,7 +19,7 @@ export function styleFit(
   if (!style) return { og: null, latest: null, attenuation: null, abv: null };
 
   const stopped = flags.some(({ calm }) => calm !== 'not-started') || batch.measuredFg !== null;
-  const fermenting = (batch.status === 'brewing' || batch.status === 'fermenting') && !stopped;
+  const fermenting = ['planned', 'brewing', 'fermenting'].includes(batch.status) && !stopped;
   const unless = (unfinished: Verdict, verdict: Verdict | null): Verdict | null =>
     fermenting && verdict === unfinished ? 'unfinished' : verdict;
 

@@ -1,5 +1,7 @@
+import { dayNumber } from '@/libs/dates/calendar';
 import type { BatchLog } from '@/libs/records/batch-log';
 import type { Reading } from '@/libs/records/reading';
+import { capitalised } from '@/libs/text/words';
 import { format } from '@/libs/units/format';
 import type { Units } from '@/libs/units/quantities';
 
@@ -17,18 +19,22 @@ interface Offer {
 /** What to offer once a new reading has been added to `before`. */
 export function offersAfterReading(
   before: BatchLog,
-  added: Pick<Reading, 'takenAt' | 'sg'>,
+  added: Pick<Reading, 'takenAt'>,
   units: Units,
 ): Offer[] {
   const { batch, readings } = before;
   const offers: Offer[] = [];
 
-  if (batch.status === 'planned' && readings.length === 0) {
+  const pastBrewDay = ({ takenAt }: Pick<Reading, 'takenAt'>): boolean =>
+    dayNumber(batch.brewDate, takenAt) > 0;
+  const first = batch.status === 'planned' && readings.length === 0;
+  const brewed = batch.status === 'brewing' && pastBrewDay(added) && !readings.some(pastBrewDay);
+  if (first || brewed) {
     offers.push({
       title: 'Move to Fermenting?',
-      message: `${batch.name} has its first reading.`,
+      message: `${batch.name} has its first reading${first ? '' : ' since brew day'}.`,
       accept: 'Move to Fermenting',
-      decline: 'Keep as Planned',
+      decline: `Keep as ${capitalised(batch.status)}`,
       change: { status: 'fermenting' },
     });
   }

@@ -12,7 +12,7 @@ import type { Batch } from '@/libs/records/batch';
 import { withoutRecord, type BatchLog } from '@/libs/records/batch-log';
 import { instant, note } from '@/libs/records/common';
 import type { Reading } from '@/libs/records/reading';
-import { entrySchema, readEntry, type Entry } from '@/libs/units/entry';
+import { asTypeable, entrySchema, readEntry, type Entry } from '@/libs/units/entry';
 import { formatAmount } from '@/libs/units/format';
 import {
   describeLimits,
@@ -190,7 +190,7 @@ export function blankReading(takenAt: Instant): ReadingValues {
 
 export function readingValues(reading: Reading, context: ReadingContext): ReadingValues {
   const values = {
-    gravity: { text: rawDigits(reading), unit: reading.rawUnit },
+    gravity: { text: asTypeable(rawDigits(reading), context.units), unit: reading.rawUnit },
     takenAt: reading.takenAt,
     sampleTemp: reading.sampleTempC,
     correctTemp: reading.corrected,

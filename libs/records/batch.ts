@@ -40,6 +40,11 @@ export const batchSchema = z.object({
 
 export type Batch = z.infer<typeof batchSchema>;
 
+/** Whether the beer has left the fermenter. */
+export function isFinished({ status }: Batch): boolean {
+  return status === 'packaged' || status === 'archived';
+}
+
 /** Whether the beer is in the making, between the plan and the bottle. */
 export function isActive({ status }: Batch): boolean {
   return status === 'brewing' || status === 'fermenting' || status === 'conditioning';

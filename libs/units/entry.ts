@@ -36,14 +36,16 @@ export function readEntry(entry: Entry, limits: Limits, units: Units): EntryRead
   return { value: UNITS[typed.unit].toBase(typed.amount, units.brixWCF), typed };
 }
 
+/** Where a point stands between thousands, "4.536" could not be typed back in. */
+export function asTypeable(digits: string, { groupMark }: Units): string {
+  return groupMark === '.' ? digits.replace('.', ',') : digits;
+}
+
 /** What the field shows under the current units. */
 export function entryText(entry: Entry, limits: Limits, units: Units): string {
   if (entry === null) return '';
-  if (typeof entry === 'number') {
-    // Where a point stands between thousands, "4.536" could not be typed back in.
-    const digits = formatDigits(limits.quantity, entry, units);
-    return units.groupMark === '.' ? digits.replace('.', ',') : digits;
-  }
+  if (typeof entry === 'number')
+    return asTypeable(formatDigits(limits.quantity, entry, units), units);
   if (entry.unit === unitOf(limits.quantity, units)) return entry.text;
 
   const typed = readAmount(entry.text, entry.unit, limits, units.groupMark);

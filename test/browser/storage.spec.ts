@@ -27,7 +27,10 @@ test('a second tab says so, and opens the journal once the first has closed', as
 
 test('a journal from a newer version is left alone and can be exported', async ({ page }) => {
   // A page of the same origin that doesn't hold the database open.
-  await page.goto('/metadata.json');
+  await page.route('/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+  );
+  await page.goto('/blank');
   await expect(() =>
     page.evaluate(async () => {
       const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');

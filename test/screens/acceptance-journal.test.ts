@@ -38,7 +38,7 @@ test.each(['Target OG', 'Measured OG', 'a reading'])(
     await launch();
     // The brew date is left at today, which is day 20 of onDay's calendar.
     await newBatch(source === 'a reading' ? {} : { [source]: '1.060' });
-    await tap('Move on to Brewing');
+    await tap('Move on to Brewing', 'Move on to Fermenting');
     if (source === 'a reading') await addReading('1.060');
     await addReading('1.030', onDay(25));
     dontSee(/stalled/);

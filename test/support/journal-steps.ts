@@ -1,7 +1,8 @@
 import { device } from '@/test/stand-ins/device';
 
-import { fill, pickDate, tap } from './phone';
-import { cameraPhoto } from './storage';
+import { control, fill, launch, pickDate, tap } from './phone';
+import { aLog } from './records';
+import { cameraPhoto, store } from './storage';
 
 /** From the list. Ends on the new batch. */
 export async function newBatch(fields: Record<string, string> = {}) {
@@ -30,3 +31,10 @@ export async function addPhoto(
   await fill({ Caption: caption });
   await tap('Save photo');
 }
+
+export async function openBatch(batch = {}, readings = []) {
+  await store(aLog(batch, readings));
+  await launch('/batches/batch');
+}
+
+export const chip = (name: RegExp) => expect(control(name)).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export function BatchMenu({ log }: { log: BatchLog }): ReactNode {
       actions: [{ label: 'Delete for good', kind: 'danger' }],
     });
     if (!confirmed) return;
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     await attempt(journal.deleteBatch(batch.id), 'Couldn’t delete the batch. It is unchanged.');
   }
 

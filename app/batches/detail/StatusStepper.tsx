@@ -41,6 +41,7 @@ function Step({ batchId, to, way }: StepProps): ReactNode {
   if (!to) return <View style={styles.step} />;
   return (
     <Touchable
+      once
       aria-label={`Move ${way === 'left' ? 'back' : 'on'} to ${capitalised(to)}`}
       onPress={() => void attempt(journal.updateBatch(batchId, { status: to }))}
       style={[styles.step, way === 'right' && styles.forward]}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useSchemaForm, type SchemaForm } from '@/components/forms/use-schema-form';
@@ -44,7 +44,9 @@ export function useRecordForm<Values extends FieldValues, Output>({
 }: Options<Values, Output>): RecordForm<Values, Output> {
   const navigation = useNavigation();
   const journal = useJournal();
-  const { ask, attempt } = useMessages();
+  const { ask, attempt, toast } = useMessages();
+  // A toast from the last screen would cover a field.
+  useEffect(() => toast(null), [toast]);
 
   const [initial] = useState(readInitial);
   const [resumed, setResumed] = useState(() =>

@@ -26,7 +26,7 @@ export function SavesAs({ log, id, output }: Props): ReactNode {
   const before = preview ? preview.before : log.readings.findLast((reading) => reading.id !== id);
   const last =
     before &&
-    `Last reading ${format('gravity', before.sg, units)}, ${formatAgo(dateOf(before.takenAt), today)}.`;
+    `The one before was ${format('gravity', before.sg, units)}, ${formatAgo(dateOf(before.takenAt), today)}.`;
   return (
     <Card gap="xs" aria-live="polite">
       <Text variant="bodyStrong" color={preview ? 'primary' : 'muted'}>

@@ -5,6 +5,7 @@ import { Columns } from '@/components/layout/Columns';
 import { Text } from '@/components/text/Text';
 import { countsOf, KINDS, recordsOf } from '@/libs/records/records';
 import { capitalised, formatCount } from '@/libs/text/words';
+import { DASH } from '@/libs/units/format';
 import { useBatches, useJournalState } from '@/providers/journal';
 import { themedStyles } from '@/providers/theme';
 import { RADIUS, SPACE } from '@/theme/space';
@@ -15,6 +16,8 @@ export function CountTiles(): ReactNode {
   const logs = useJournalState('logs');
   const batches = useBatches();
   const counts = countsOf({ ...recordsOf([...logs.values()]), batches });
+  // Just after a start, the logs are still being read.
+  const complete = logs.size === batches.length;
   return (
     <Columns count={4} minWidth={76}>
       {KINDS.map((kind) => (
@@ -22,7 +25,9 @@ export function CountTiles(): ReactNode {
           <Text variant="caption" color="muted">
             {capitalised(kind)}
           </Text>
-          <Text variant="figure">{formatCount(counts[kind])}</Text>
+          <Text variant="figure">
+            {complete || kind === 'batches' ? formatCount(counts[kind]) : DASH}
+          </Text>
         </View>
       ))}
     </Columns>

@@ -40,6 +40,12 @@ export function DropdownPopup<Item>({
     return list.close;
   }, [open]);
 
+  function pick(item: Item): void {
+    // At once, so that the list can't take focus back from a field that the choice adds.
+    dropdown.current?.close();
+    onPick(item);
+  }
+
   // A searchable list hangs from the top, clear of the keyboard. Any other sits under the thumb.
   const placement = search
     ? { top: insets.top + SPACE.md, maxHeight: screen.height * 0.52 }
@@ -74,7 +80,7 @@ export function DropdownPopup<Item>({
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
       )}
-      renderItem={({ item }: { item: Item }) => renderItem(item)}
+      renderItem={({ item }: { item: Item }) => renderItem(item, () => pick(item))}
       flatListProps={{
         role: 'radiogroup',
         accessibilityLabel: 'Choices',

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { ChoiceRow } from '@/components/controls/ChoiceRow';
@@ -35,6 +36,9 @@ export function Picker<Value>({
   const [query, setQuery] = useState<string | null>(null);
   const searchable = typeof choices === 'function';
 
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', () => setQuery(null)), [navigation]);
+
   function open(): void {
     Keyboard.dismiss();
     setQuery('');
@@ -50,12 +54,12 @@ export function Picker<Value>({
       title={title}
       items={query === null ? null : searchable ? choices(query) : choices}
       search={searchable && <SearchField label={title} onSearch={setQuery} autoFocus />}
-      renderItem={(choice) => (
+      renderItem={(choice, onPress) => (
         <ChoiceRow
           label={choice.label}
           caption={choice.caption}
           chosen={chosen.includes(choice.value)}
-          onPress={() => pick(choice)}
+          onPress={onPress}
         />
       )}
       empty={

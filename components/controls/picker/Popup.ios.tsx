@@ -16,7 +16,7 @@ export function Popup<Item>(props: PopupProps<Item>): ReactNode {
   }, []);
   if (!voiceOver) return <DropdownPopup {...props} />;
 
-  const { title, items, search, renderItem, empty, onClose, children } = props;
+  const { title, items, search, renderItem, empty, onPick, onClose, children } = props;
   return (
     <>
       {children}
@@ -25,7 +25,7 @@ export function Popup<Item>(props: PopupProps<Item>): ReactNode {
           {search}
           <FlatList
             data={items}
-            renderItem={({ item }) => renderItem(item)}
+            renderItem={({ item }) => renderItem(item, () => onPick(item))}
             ListEmptyComponent={empty}
             keyboardShouldPersistTaps="handled"
           />

@@ -6,7 +6,7 @@ export interface PopupProps<Item> {
   /** Null while it is closed. */
   items: readonly Item[] | null;
   search: ReactNode;
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, pick: () => void) => ReactElement;
   empty: ReactElement;
   onOpen: () => void;
   onPick: (item: Item) => void;

@@ -89,7 +89,7 @@ test.each([
 
 test('a banner’s figures follow the units', () => {
   const [flag] = flagsOf({}, { 0: 1.06, 5: 1.03, 8: 1.029 });
-  expect(plain(describeFlag(flag, { ...METRIC, gravityUnit: 'plato' }).detail)).toMatch(
+  expect(plain(describeFlag(flag, { ...METRIC, gravityUnit: 'plato' }).figures)).toMatch(
     /^Down 0.3 °P in 3 days, at 52 %/,
   );
 });

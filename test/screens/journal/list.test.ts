@@ -92,3 +92,17 @@ test('a second tap on the tab goes back to the list', async () => {
   await tap('Batches');
   expect(listed()).toHaveLength(3);
 });
+
+test('a batch’s page closes when the batch is deleted from another tab', async () => {
+  await launch('/styles/kolsch');
+  await tap(
+    'Spring Pils',
+    'Batches',
+    'Spring Pils',
+    'More actions',
+    'Delete batch',
+    'Delete for good',
+    'Styles',
+  );
+  see('Start batch in this style');
+});
