@@ -11,8 +11,8 @@ const UnitsContext = createContext<Units | null>(null);
 export const SchemeContext = createContext<Scheme>('light');
 
 interface Props {
-  /** Whether the children are covered by another screen. */
-  hidden?: boolean;
+  /** Repaints after what is in view: for a covered screen, or the far end of a long one. */
+  later?: boolean;
   children: ReactNode;
 }
 
@@ -20,14 +20,14 @@ interface Props {
  * Brings units and colour scheme to one screen. Each screen has its own, so that a switch repaints
  * the screen in front at once and the hidden ones afterwards, however many there are.
  */
-export function DisplayProvider({ hidden = false, children }: Props): ReactNode {
+export function DisplayProvider({ later = false, children }: Props): ReactNode {
   const units = useChosenUnits();
   const scheme = useChosenScheme();
   const laterUnits = useDeferredValue(units);
   const laterScheme = useDeferredValue(scheme);
   return (
-    <SchemeContext value={hidden ? laterScheme : scheme}>
-      <UnitsContext value={hidden ? laterUnits : units}>{children}</UnitsContext>
+    <SchemeContext value={later ? laterScheme : scheme}>
+      <UnitsContext value={later ? laterUnits : units}>{children}</UnitsContext>
     </SchemeContext>
   );
 }

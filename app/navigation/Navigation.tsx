@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ComponentType, type ReactNode } from 'react';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { TABS, type Tab } from '@/libs/records/settings';
@@ -76,10 +76,12 @@ function Tabs(): ReactNode {
 }
 
 export function Navigation({ onReady }: { onReady: () => void }): ReactNode {
+  // This only colours the ground behind a transition, so the screen in front needn't wait for it.
+  const scheme = useDeferredValue(useChosenScheme());
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={themeFor(useChosenScheme())}
+      theme={themeFor(scheme)}
       linking={linkingFor(useStartTab())}
       documentTitle={DOCUMENT_TITLE}
       onReady={onReady}

@@ -7,7 +7,7 @@ import { DisplayProvider } from '@/providers/display';
 /** What every screen has to itself: its units and theme, and a net for a crash. */
 export function ScreenScope({ children }: { children: ReactNode }): ReactNode {
   return (
-    <DisplayProvider hidden={!useIsFocused()}>
+    <DisplayProvider later={!useIsFocused()}>
       <CrashBoundary>{children}</CrashBoundary>
     </DisplayProvider>
   );

@@ -16,6 +16,7 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Row, Stack } from '@/components/layout/Stack';
 import { UnitPill } from '@/components/units/UnitPill';
 import type { BatchLog } from '@/libs/records/batch-log';
+import { DisplayProvider } from '@/providers/display';
 
 import { BatchChips } from './BatchChips';
 import { BatchMenu } from './BatchMenu';
@@ -77,10 +78,12 @@ function BatchDetail({ log }: { log: BatchLog }): ReactNode {
           <ChartCard log={log} />
         </Stack>
         <AfterFirstPaint>
-          <ReadingsSection log={log} />
-          <PhotosSection batchId={batchId} photos={log.photos} />
-          <TastingsSection batch={batch} tastings={log.tastings} />
-          <RecipeSections batch={batch} />
+          <DisplayProvider later>
+            <ReadingsSection log={log} />
+            <PhotosSection batchId={batchId} photos={log.photos} />
+            <TastingsSection batch={batch} tastings={log.tastings} />
+            <RecipeSections batch={batch} />
+          </DisplayProvider>
         </AfterFirstPaint>
       </ScrollBody>
     </Screen>
