@@ -117,7 +117,8 @@ test('all is there after a restart on the other side of the world', async ({ sit
     await tap(page, 'Add tasting note');
     await fill(page, { Score: '41', Date: '2026-04-19' });
     await tap(page, 'Save tasting');
-    await expect(text(page, 'Excellent · 41 of 50')).toBeVisible();
+    // The saved card, not the form's preview of the same words, which shows before the write ends.
+    await expect(control(page, /^Excellent · 41\sof\s50/)).toBeVisible();
   });
 
   await visit('America/Los_Angeles', async (page) => {
