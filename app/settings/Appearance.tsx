@@ -3,19 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FIRST_SCREENS } from '@/app/navigation/routes';
 import { ChoiceRow } from '@/components/controls/ChoiceRow';
-import { Segmented, type Choice } from '@/components/controls/Segmented';
-import { Row, Stack } from '@/components/layout/Stack';
-import { useRoomFor } from '@/components/layout/use-room';
+import type { Choice } from '@/components/controls/Segmented';
+import { SegmentedRow } from '@/components/controls/SegmentedRow';
+import { Stack } from '@/components/layout/Stack';
 import { Sheet } from '@/components/overlays/Sheet';
 import { TABS, type Settings, type Tab } from '@/libs/records/settings';
 import { useSetting, useUpdateSettings } from '@/providers/settings';
 import { SPACE } from '@/theme/space';
 
-import { SettingRow } from './parts/SettingRow';
 import { SheetRow } from './parts/SheetRow';
-
-/** Below this width, at the user's text size, the themes move under their name. */
-const SIDE_BY_SIDE_WIDTH = 380;
 
 const THEMES: readonly Required<Choice<Settings['theme']>>[] = [
   { value: 'system', label: 'System', caption: 'As the device' },
@@ -35,23 +31,19 @@ export function Appearance(): ReactNode {
   const theme = useSetting('theme');
   const startTab = useSetting('startTab');
   const update = useUpdateSettings();
-  const roomy = useRoomFor(SIDE_BY_SIDE_WIDTH);
-  const caption = THEMES.find(({ value }) => value === theme)?.caption ?? '';
   return (
     <Stack>
-      <Row wrap style={styles.theme}>
-        <View style={roomy ? styles.name : styles.nameAbove}>
-          <SettingRow icon="circle-half-full" label="Theme" caption={caption} />
-        </View>
-        <View style={styles.control}>
-          <Segmented
-            label="Theme"
-            choices={THEMES}
-            value={theme}
-            onChange={(choice) => update({ theme: choice })}
-          />
-        </View>
-      </Row>
+      <View style={styles.theme}>
+        <SegmentedRow
+          icon="circle-half-full"
+          name="Theme"
+          label="Theme"
+          switchWidth={200}
+          choices={THEMES}
+          value={theme}
+          onChange={(choice) => update({ theme: choice })}
+        />
+      </View>
       <SheetRow
         icon="home-outline"
         label="Start screen"
@@ -81,9 +73,6 @@ export function Appearance(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  theme: { rowGap: 0 },
-  name: { minWidth: 140 },
-  nameAbove: { width: '100%' },
-  control: { flexGrow: 1, flexBasis: 200 },
+  theme: { paddingVertical: 6 },
   choices: { marginBottom: SPACE.gutter },
 });

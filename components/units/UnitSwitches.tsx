@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Segmented, type Choice } from '@/components/controls/Segmented';
-import { Row, Stack } from '@/components/layout/Stack';
-import { useRoomFor } from '@/components/layout/use-room';
-import { Icon, type IconName } from '@/components/text/Icon';
-import { Text } from '@/components/text/Text';
+import type { Choice } from '@/components/controls/Segmented';
+import { SegmentedRow } from '@/components/controls/SegmentedRow';
+import { Stack } from '@/components/layout/Stack';
+import type { IconName } from '@/components/text/Icon';
 import type { Settings } from '@/libs/records/settings';
 import { useSetting, useUpdateSettings } from '@/providers/settings';
-
-/** Below this width, at the user's text size, every switch moves under its name. */
-const SIDE_BY_SIDE_WIDTH = 360;
 
 type UnitSetting = 'gravityUnit' | 'tempUnit' | 'volumeUnit' | 'massUnit';
 
@@ -78,32 +73,14 @@ export function UnitSwitches(): ReactNode {
 function UnitSwitch({ setting, label, icon, choices }: UnitSwitchProps): ReactNode {
   const value = useSetting(setting);
   const update = useUpdateSettings();
-  const roomy = useRoomFor(SIDE_BY_SIDE_WIDTH);
   return (
-    <Row wrap>
-      <Row gap="md" style={roomy ? styles.name : styles.nameAbove}>
-        <Icon name={icon} color="primary" />
-        <View>
-          <Text variant="bodyStrong">{label}</Text>
-          <Text variant="small" color="muted">
-            {choices.find((choice) => choice.value === value)?.caption}
-          </Text>
-        </View>
-      </Row>
-      <View style={styles.control}>
-        <Segmented
-          label={`${label} unit`}
-          choices={choices}
-          value={value}
-          onChange={(unit) => update({ [setting]: unit })}
-        />
-      </View>
-    </Row>
+    <SegmentedRow
+      icon={icon}
+      name={label}
+      label={`${label} unit`}
+      choices={choices}
+      value={value}
+      onChange={(unit) => update({ [setting]: unit })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  name: { minWidth: 140 },
-  nameAbove: { width: '100%' },
-  control: { flexGrow: 1, flexBasis: 180 },
-});

@@ -5,6 +5,7 @@ import { TextButton } from '@/components/buttons/TextButton';
 import { Banner } from '@/components/feedback/Banner';
 import { Card } from '@/components/layout/Card';
 import { Row, Stack } from '@/components/layout/Stack';
+import { Captioned } from '@/components/text/Captioned';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { BatchChange } from '@/libs/calculators/to-batch';
@@ -24,12 +25,7 @@ export function ChangePreview({ batch, change, onChooseAgain }: Props): ReactNod
     <>
       <Row gap="md">
         <Glass srm={colourOf(batch)} />
-        <Stack fill>
-          <Text variant="bodyStrong">{batch.name}</Text>
-          <Text variant="small" color="muted">
-            {capitalised(batch.status)}
-          </Text>
-        </Stack>
+        <Captioned label={batch.name} caption={capitalised(batch.status)} />
         <TextButton label="Change" onPress={onChooseAgain} />
       </Row>
       {change.lines.map(({ label, from, to }) => (

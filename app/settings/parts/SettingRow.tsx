@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
-import { Stack } from '@/components/layout/Stack';
+import { Captioned } from '@/components/text/Captioned';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { SIZE, SPACE } from '@/theme/space';
@@ -31,14 +31,7 @@ export function SettingRow({
   const content = (
     <>
       <Icon name={icon} color={danger ? 'error' : 'primary'} />
-      <Stack fill>
-        <Text variant="bodyStrong" color={danger ? 'error' : 'text'}>
-          {label}
-        </Text>
-        <Text variant="small" color="muted">
-          {caption}
-        </Text>
-      </Stack>
+      <Captioned label={label} caption={caption} color={danger ? 'error' : 'text'} />
       {value ? (
         <Text variant="bodyStrong" color={onPress ? 'primary' : 'text'} maxFontSizeMultiplier={1.3}>
           {value}
